@@ -1,0 +1,3 @@
+export const PRODUCT_NAME = 'Gym Check Friend';
+export const APPLICATION_ID = 'com.gymcheckfriend';
+export const URL_SCHEME = 'gymcheckfriend';

@@ -1,0 +1,43 @@
+import type {Database} from '../database/Database.ts';
+import type {DailyStatus, FriendStatus} from '../schema.generated.ts';
+
+const SELECT_FRIEND_STATUSES = `
+  SELECT user_id AS userId, local_date AS localDate, state, since,
+    minutes_today AS minutesToday, updated_at AS updatedAt,
+    expires_at AS expiresAt, display_name AS displayName, initials
+  FROM daily_statuses JOIN profiles ON profiles.id = user_id`;
+
+export function selectFriendStatus(
+  db: Database,
+  ownerId: string,
+): FriendStatus | undefined {
+  return db.getRow(`${SELECT_FRIEND_STATUSES} WHERE user_id = ?`, ownerId);
+}
+
+export function selectVisibleStatuses(
+  db: Database,
+  viewerId: string,
+): FriendStatus[] {
+  return db.getRows(
+    `${SELECT_FRIEND_STATUSES}
+     JOIN status_visibility ON owner_id = user_id WHERE viewer_id = ?`,
+    viewerId,
+  );
+}
+
+export function selectViewerIds(db: Database, ownerId: string): string[] {
+  return db.getValues(
+    'SELECT viewer_id FROM status_visibility WHERE owner_id = ?',
+    ownerId,
+  );
+}
+
+export function upsertStatus(db: Database, status: DailyStatus): void {
+  db.run(
+    `INSERT OR REPLACE INTO daily_statuses (user_id, local_date, state, since,
+       minutes_today, updated_at, expires_at)
+     VALUES (:userId, :localDate, :state, :since,
+       :minutesToday, :updatedAt, :expiresAt)`,
+    status,
+  );
+}
