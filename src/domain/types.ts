@@ -1,4 +1,4 @@
-import type {ErrorCode, Visit} from '../api/schema.generated';
+import type {Visit} from '../api/schema.generated';
 
 export type {
   ArrivalNotification,
@@ -17,8 +17,8 @@ export type {
   Visit,
 } from '../api/schema.generated';
 
-/** A visit on the phone. With a `refusalCode`, the server refused it and it does not count. */
-export type LocalVisit = Visit & {refusalCode?: ErrorCode};
+/** A visit on the phone. With a `refusal`, the server refused it and it does not count. */
+export type LocalVisit = Visit & {refusal?: {code: string; message: string}};
 
 /** The diary editor's fields, exactly as typed. */
 export interface DiaryFormValues {

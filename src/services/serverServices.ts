@@ -1,0 +1,10 @@
+import type {ServerServices} from '.';
+import {createApiClient} from '../api/apiClient';
+import {createLiveClient} from '../api/liveClient';
+import {createServerPushGateway} from './serverPushGateway';
+
+export function createServerServices(apiUrl: string): ServerServices {
+  const api = createApiClient(apiUrl);
+  const live = createLiveClient(apiUrl);
+  return {api, live, pushGateway: createServerPushGateway(api, live)};
+}

@@ -1,0 +1,65 @@
+import type {
+  PermissionName,
+  PermissionStatus,
+  PositionFix,
+} from '../../domain/types';
+import type {AppThunk} from '../types';
+import {
+  deviceSettingsRead,
+  permissionBlocked,
+  permissionsChecked,
+  selectPermissions,
+} from './deviceSlice';
+
+export const readDeviceSettings =
+  (): AppThunk<void> =>
+  (dispatch, _getState, {clock, locale, lifecycle}) => {
+    dispatch(
+      deviceSettingsRead({
+        nowMs: clock.now().getTime(),
+        timeZone: clock.getTimeZone(),
+        uses24HourClock: locale.uses24HourClock(),
+        firstDayOfWeek: locale.getFirstDayOfWeek(),
+        isForeground: lifecycle.isForeground(),
+      }),
+    );
+  };
+
+export const refreshPermissions =
+  (): AppThunk =>
+  async (dispatch, _getState, {permissions}) => {
+    dispatch(permissionsChecked(await permissions.checkPermissions()));
+  };
+
+/** Shows the system prompt, or the system settings if the permission is known to be blocked. */
+export const requestPermission =
+  (name: PermissionName): AppThunk<Promise<PermissionStatus>> =>
+  async (dispatch, getState, {permissions}) => {
+    if (selectPermissions(getState())[name] === 'blocked') {
+      await permissions.openSettings();
+      return 'blocked';
+    }
+    const status = await permissions.requestPermission(name);
+    if (status === 'blocked') {
+      dispatch(permissionBlocked(name));
+    }
+    await dispatch(refreshPermissions());
+    return status;
+  };
+
+/** Resolves to null without permission or without a fix. Never prompts. */
+export const getCurrentPosition =
+  (): AppThunk<Promise<PositionFix | null>> =>
+  async (_dispatch, getState, {lifecycle, position}) => {
+    const {locationWhileUsing, locationAlways, isLocationServiceEnabled} =
+      selectPermissions(getState());
+    if (!isLocationServiceEnabled || locationWhileUsing !== 'granted') {
+      return null;
+    }
+    if (lifecycle.isForeground()) {
+      return position.getForegroundPosition();
+    }
+    return locationAlways === 'granted'
+      ? position.getBackgroundPosition()
+      : null;
+  };

@@ -1,0 +1,116 @@
+import {v4 as createUuid} from 'uuid';
+import type {ApiClient} from '../../api/apiClient';
+import {
+  getRetryDelayMs,
+  isRefusal,
+  type PendingOp,
+  type QueuedWrite,
+} from '../../domain/pendingOps';
+import {reportError, runBestEffort} from '../errorReporting';
+import {saveState} from '../persistence/persistenceThunks';
+import {selectIsSignedIn} from '../session/tokenSlice';
+import type {AppThunk} from '../types';
+import {downloadHistory} from './downloadThunks';
+import {
+  pendingOpAdded,
+  pendingOpFailed,
+  pendingOpRemoved,
+  selectNextPendingOp,
+  selectPendingRecordIds,
+} from './pendingOpsSlice';
+import {
+  applyRefusal,
+  applyStoredDiaryEntry,
+  applyStoredVisit,
+} from './uploadResults';
+
+export const enqueueWrite =
+  (write: QueuedWrite): AppThunk<void> =>
+  (dispatch, _getState, {clock}) => {
+    dispatch(
+      pendingOpAdded({
+        ...write,
+        id: createUuid(),
+        createdAt: clock.now().toISOString(),
+        attempts: 0,
+        retryAt: null,
+      }),
+    );
+  };
+
+/** Sends `op` and resolves to the thunk that applies the server's answer, if it has one. */
+async function sendPendingOp(
+  api: ApiClient,
+  op: PendingOp,
+): Promise<AppThunk<void> | null> {
+  switch (op.kind) {
+    case 'putVisit':
+      return applyStoredVisit(await api.putVisit(op.payload));
+    case 'putDiaryEntry':
+      return applyStoredDiaryEntry(
+        await api.putDiaryEntry(op.payload),
+        op.payload,
+      );
+    case 'deleteVisit':
+      await api.deleteVisit(op.payload.id);
+      return null;
+    case 'deleteDiaryEntry':
+      await api.deleteDiaryEntry(op.payload.id);
+      return null;
+  }
+}
+
+const finishPendingOp =
+  (op: PendingOp, applyAnswer: AppThunk<void> | null): AppThunk<void> =>
+  (dispatch, getState) => {
+    dispatch(pendingOpRemoved(op.id));
+    // A later write to the same record outdates this answer.
+    if (applyAnswer && !selectPendingRecordIds(getState()).has(op.payload.id)) {
+      dispatch(applyAnswer);
+    }
+  };
+
+/** Resolves to false if `op` stays queued for a retry. */
+const attemptPendingOp =
+  (op: PendingOp): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, {api, clock}) => {
+    try {
+      dispatch(finishPendingOp(op, await sendPendingOp(api, op)));
+      return true;
+    } catch (error) {
+      if (isRefusal(error)) {
+        dispatch(finishPendingOp(op, applyRefusal(op, error)));
+        // Fetches the conflicting record. Not awaited: it needs the lock that the flush holds.
+        dispatch(runBestEffort(downloadHistory()));
+        return true;
+      }
+      const retryAt = new Date(
+        clock.now().getTime() + getRetryDelayMs(op.attempts + 1),
+      );
+      dispatch(pendingOpFailed({opId: op.id, retryAt: retryAt.toISOString()}));
+      dispatch(reportError(error));
+      return false;
+    }
+  };
+
+/** Sends the queue now, one request at a time, until it is empty or a request fails. */
+export const flushPendingOps =
+  (): AppThunk =>
+  (dispatch, getState, {locks}) =>
+    locks.flushPendingOps(async () => {
+      while (selectIsSignedIn(getState())) {
+        const op = selectNextPendingOp(getState());
+        if (!op || !(await dispatch(attemptPendingOp(op)))) {
+          return;
+        }
+      }
+    });
+
+/** Resolves once the queued change is stored on the phone. The upload continues afterwards. */
+export const saveAndUpload = (): AppThunk => async dispatch => {
+  try {
+    await dispatch(saveState());
+  } finally {
+    dispatch(runBestEffort(flushPendingOps()));
+  }
+};
