@@ -1,6 +1,7 @@
 import {FlexWidget} from 'react-native-android-widget';
+import {TODAY_URL} from '../domain/deepLinks';
 import {radii, type Palette} from '../theme';
-import {WIDGET_URL, type WidgetContent, type WidgetSize} from './widgetContent';
+import {type WidgetContent, type WidgetSize} from './widgetContent';
 import WidgetFriendList from './WidgetFriendList';
 import WidgetMessage from './WidgetMessage';
 
@@ -15,7 +16,7 @@ const FriendsWidget = ({content, size, colors}: FriendsWidgetProps) => (
   <FlexWidget
     accessibilityLabel={content.accessibilityLabel}
     clickAction="OPEN_URI"
-    clickActionData={{uri: WIDGET_URL}}
+    clickActionData={{uri: TODAY_URL}}
     style={{
       ...styles.container,
       backgroundGradient: {

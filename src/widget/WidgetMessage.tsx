@@ -1,8 +1,4 @@
-import {
-  FlexWidget,
-  SvgWidget,
-  TextWidget,
-} from 'react-native-android-widget';
+import {FlexWidget, SvgWidget, TextWidget} from 'react-native-android-widget';
 import {LOGO_SVG} from '../assets/logo';
 import type {Palette} from '../theme';
 import type {WidgetMessageContent} from './widgetContent';

@@ -41,7 +41,6 @@ export interface WidgetFriendsContent {
 
 export type WidgetContent = WidgetMessageContent | WidgetFriendsContent;
 
-export const WIDGET_URL = 'gymcheckfriend://today';
 export const ROWS_PER_COLUMN = 3;
 export const COLUMN_COUNTS: Record<WidgetSize, number> = {small: 1, medium: 2};
 

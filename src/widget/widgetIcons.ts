@@ -12,7 +12,9 @@ function createStroke(pathData: string, color: string): string {
 export function getStatusIcon(state: StatusState, colors: Palette): string {
   switch (state) {
     case 'atGym':
-      return createSvg(`<circle cx="12" cy="12" r="7" fill="${colors.atGym}"/>`);
+      return createSvg(
+        `<circle cx="12" cy="12" r="7" fill="${colors.atGym}"/>`,
+      );
     case 'visited':
       return createSvg(createStroke('M4 13l5 5L20 7', colors.accentText));
     case 'none':

@@ -46,7 +46,8 @@ export function createAndroidWidget(
       ),
     );
 
-    // The widget is a bitmap, so a status stays in it until the next redraw.
+    // The widget is a bitmap, so a status stays in it until the next redraw. The
+    // background fetch task, which the wake-up runs, publishes the snapshot again.
     const now = clock.now();
     const expiryMs = getNextExpiry(snapshot?.friends ?? [], now)?.getTime();
     if (expiryMs !== undefined && expiryMs !== scheduledExpiryMs) {
@@ -59,7 +60,6 @@ export function createAndroidWidget(
     publishSnapshot,
 
     registerTask(loadSnapshot) {
-      scheduler.addTask(async () => publishSnapshot(await loadSnapshot()));
       registerWidgetTaskHandler(
         async ({widgetAction, widgetInfo, renderWidget}) => {
           if (widgetAction !== 'WIDGET_DELETED') {

@@ -2,13 +2,11 @@ import NativeBackgroundFetch from 'react-native-background-fetch';
 import type {BackgroundFetch, CrashReporter} from '../system';
 
 export interface BackgroundScheduler extends BackgroundFetch {
-  /** Adds a task that runs on each wake-up, beside the registered one. */
-  addTask(task: () => Promise<void>): void;
-  /** Android only. Requests one extra wake-up, in place of an earlier request. */
+  /** Android only. Requests one extra run of the task, in place of an earlier request. */
   scheduleWakeUp(delayMs: number): Promise<void>;
 }
 
-const SURVIVE_TERMINATION = {
+const HEADLESS_OPTIONS = {
   stopOnTerminate: false,
   startOnBoot: true,
   enableHeadless: true,
@@ -17,20 +15,17 @@ const SURVIVE_TERMINATION = {
 export function createBackgroundScheduler({
   recordError,
 }: CrashReporter): BackgroundScheduler {
-  const tasks: (() => Promise<void>)[] = [];
-
-  async function runTasks(taskId: string): Promise<void> {
-    await Promise.all(tasks.map(task => task().catch(recordError)));
-    NativeBackgroundFetch.finish(taskId);
-  }
-
   return {
     registerTask(task) {
-      tasks.push(task);
+      async function runTask(taskId: string): Promise<void> {
+        await task().catch(recordError);
+        NativeBackgroundFetch.finish(taskId);
+      }
+
       // No network is required: stored deadlines must also be applied offline.
       NativeBackgroundFetch.configure(
-        {...SURVIVE_TERMINATION, minimumFetchInterval: 15},
-        runTasks,
+        {...HEADLESS_OPTIONS, minimumFetchInterval: 15},
+        runTask,
         taskId => NativeBackgroundFetch.finish(taskId),
       ).catch(error => {
         // iOS rejects when the user has turned Background App Refresh off.
@@ -40,18 +35,14 @@ export function createBackgroundScheduler({
         if (timeout) {
           NativeBackgroundFetch.finish(taskId);
         } else {
-          await runTasks(taskId);
+          await runTask(taskId);
         }
       });
     },
 
-    addTask(task) {
-      tasks.push(task);
-    },
-
     async scheduleWakeUp(delayMs) {
       await NativeBackgroundFetch.scheduleTask({
-        ...SURVIVE_TERMINATION,
+        ...HEADLESS_OPTIONS,
         taskId: 'com.gymcheckfriend.wakeup',
         delay: delayMs,
       });

@@ -6,8 +6,9 @@ import BackgroundGeolocation, {
   type GeofenceTrigger,
   type Subscription,
 } from 'react-native-background-geolocation';
+import {DWELL_MS} from '../../domain/detection/model';
 import {createEmitter} from '../../domain/emitter';
-import {MINUTE_MS, SECOND_MS} from '../../domain/rules';
+import {SECOND_MS} from '../../domain/rules';
 import type {Geofencing, Permissions, PositionProvider} from '../location';
 import type {CrashReporter} from '../system';
 import {createGeofenceEventStore} from './geofenceEventStore';
@@ -27,7 +28,6 @@ interface BackgroundLocation {
 // Smaller regions may never fire. The position taken when the dwell ends applies
 // the gym's own radius.
 const MIN_REGION_RADIUS_M = 200;
-const LOITERING_DELAY_MS = 3 * MINUTE_MS;
 const POSITION_TIMEOUT_SECONDS = 10;
 
 const CONFIG: Config = {
@@ -141,7 +141,7 @@ export function createBackgroundLocation({
         // The library's dwell timer stalls in a suspended iOS process.
         ...(Platform.OS === 'android' && {
           notifyOnDwell: true,
-          loiteringDelay: LOITERING_DELAY_MS,
+          loiteringDelay: DWELL_MS,
         }),
       });
     },

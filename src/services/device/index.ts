@@ -33,7 +33,7 @@ export function createDeviceServices(): Services {
     createBackgroundLocation(crashReporter);
 
   return {
-    ...createServerServices(config.apiUrl, clock),
+    ...createServerServices(config.apiUrl),
     backgroundFetch,
     clock,
     config,

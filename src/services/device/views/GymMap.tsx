@@ -97,5 +97,10 @@ const GymMap = ({
 export default GymMap;
 
 const styles = StyleSheet.create({
-  positionDot: {width: 18, height: 18, borderWidth: 3, borderRadius: radii.pill},
+  positionDot: {
+    width: 18,
+    height: 18,
+    borderWidth: 3,
+    borderRadius: radii.pill,
+  },
 });

@@ -1,0 +1,14 @@
+import {getCountry} from 'react-native-localize';
+import {locale} from '../locale';
+
+jest.mock('react-native-localize', () => ({getCountry: jest.fn()}));
+
+test.each([
+  ['US', 0],
+  ['DE', 1],
+  ['EG', 6],
+])('the week in %s starts on weekday %i', (country, expected) => {
+  getCountry.mockReturnValue(country);
+
+  expect(locale.getFirstDayOfWeek()).toBe(expected);
+});
