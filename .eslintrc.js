@@ -54,6 +54,7 @@ module.exports = {
   ],
   rules: {'react/react-in-jsx-scope': 'off'},
   overrides: [
+    {files: ['test/**/*.js'], env: {node: true, es2021: true}},
     restrictImports(['index.js'], DEV),
     restrictImports(['src/**'], ...COMMON),
     restrictImports(

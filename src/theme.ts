@@ -12,6 +12,7 @@ const lightPalette = {
   surface: '#FFFFFF',
   surfaceVariant: '#EAF8FF',
   track: '#B8E0E7',
+  switchThumb: '#FFFFFF',
   primary: '#133E87',
   onPrimary: '#FFFFFF',
   accent: '#0095B7',
@@ -33,6 +34,8 @@ const lightPalette = {
   tabBar: '#133E87',
   onTabBar: '#C9E6F2',
   tabIndicator: '#FFFFFF',
+  badge: '#FFA040',
+  onBadge: '#12213A',
   onAvatar: '#FFFFFF',
 } as const;
 
@@ -44,6 +47,7 @@ const darkPalette: Palette = {
   surface: '#15243A',
   surfaceVariant: '#1C3350',
   track: '#24465A',
+  switchThumb: '#A3B5C9',
   primary: '#A9CBFF',
   onPrimary: '#0A2250',
   accent: '#3CC4E3',
@@ -65,6 +69,8 @@ const darkPalette: Palette = {
   tabBar: '#1B3A6B',
   onTabBar: '#C9E6F2',
   tabIndicator: '#FFFFFF',
+  badge: '#FFA040',
+  onBadge: '#12213A',
   onAvatar: '#FFFFFF',
 };
 
@@ -77,6 +83,14 @@ export const avatarColors = [
   '#2F6F4F',
 ] as const;
 
+/** The logo looks the same in both themes. */
+export const logoColors = {
+  backgroundStart: lightPalette.primary,
+  backgroundEnd: lightPalette.accent,
+  plates: lightPalette.gradientEnd,
+  check: lightPalette.onPrimary,
+};
+
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 
 export const radii = {
@@ -87,7 +101,7 @@ export const radii = {
   pill: 999,
 } as const;
 
-export const sizes = {touchTarget: 44, row: 64} as const;
+export const sizes = {touchTarget: 44, row: 64, tabBar: 68} as const;
 
 export const typography = {
   screenTitle: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
@@ -147,6 +161,8 @@ export const lightTheme = createTheme(
 export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
 
 export type AppTheme = typeof lightTheme;
+
+export type ColorName = keyof Palette;
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

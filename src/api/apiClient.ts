@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../domain/rules';
-import {createHttpClient} from './httpClient';
+import type {HttpClient} from './httpClient';
 import type * as Schema from './schema.generated';
 
 export type ApiClient = ReturnType<typeof createApiClient>;
@@ -38,9 +38,11 @@ function toGymInput({
 }
 
 /** Returns one method for each operation that the app uses, named by its `operationId`. */
-export function createApiClient(apiUrl: string) {
-  const {sendRequest, setToken, onUnauthorized} = createHttpClient(apiUrl);
-
+export function createApiClient({
+  sendRequest,
+  setToken,
+  onUnauthorized,
+}: HttpClient) {
   const sendGet = <T>(url: string) => sendRequest<T>({url});
   const sendPost = <T>(url: string, data?: object) =>
     sendRequest<T>({method: 'POST', url, data});

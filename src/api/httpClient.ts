@@ -4,6 +4,8 @@ import {RequestError} from '../domain/requestError';
 import {SECOND_MS} from '../domain/rules';
 import type {ErrorBody} from './schema.generated';
 
+export type HttpClient = ReturnType<typeof createHttpClient>;
+
 // An iOS background task has about 30 seconds in all.
 const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 

@@ -6,6 +6,7 @@ import {
   getTimeOfDay,
   type TimeOfDay,
 } from './rules';
+import type {Visit} from './types';
 
 export interface TimeFormat {
   timeZone: string;
@@ -96,4 +97,14 @@ export function formatDayAndTime(
     return `yesterday at ${time}`;
   }
   return `${formatLocalDate(localDate, 'd MMM')} at ${time}`;
+}
+
+/** "18:00 – 19:00", or "18:00 – now" while open, in the visit's own time zone. */
+export function formatVisitTimes(
+  {start, end, timeZone}: Visit,
+  uses24HourClock: boolean,
+): string {
+  const timeFormat = {timeZone, uses24HourClock};
+  const endText = end === null ? 'now' : formatClockTime(end, timeFormat);
+  return `${formatClockTime(start, timeFormat)} – ${endText}`;
 }

@@ -2,8 +2,9 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getAutoRecordStatus} from '../../domain/autoRecord';
 import {getNextDeadline} from '../../domain/detection/deadlines';
 import {findRunningDwell} from '../../domain/detection/presences';
+import {getOwnStatus} from '../../domain/ownStatus';
 import type {Geofence} from '../../services/location';
-import {selectPermissions} from '../device/deviceSlice';
+import {selectPermissions, selectToday} from '../device/deviceSlice';
 import {selectGyms} from '../gyms/gymsSlice';
 import {selectOpenVisit, selectVisits} from '../visits/visitsSlice';
 import {selectEstimatedVisitIds, selectPresences} from './detectionSlice';
@@ -39,4 +40,9 @@ export const selectEstimatedVisit = createSelector(
     visits
       .filter(visit => visit.state === 'closed' && visitIds.includes(visit.id))
       .at(-1),
+);
+
+export const selectOwnStatus = createSelector(
+  [selectVisits, selectRunningDwell, selectToday],
+  getOwnStatus,
 );

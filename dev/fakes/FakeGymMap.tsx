@@ -1,0 +1,5 @@
+import {View} from 'react-native';
+
+const FakeGymMap = () => <View />;
+
+export default FakeGymMap;

@@ -1,0 +1,3 @@
+import {createUnsupportedPasskeys} from '../fakes/fakePasskeys';
+
+export const browserPasskeys = createUnsupportedPasskeys();

@@ -1,0 +1,37 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import TextField, {type TextFieldProps} from './TextField';
+
+interface FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to a react-hook-form field. */
+const FormTextField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>) => {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      isInvalid={fieldState.invalid}
+      {...fieldProps}
+    />
+  );
+};
+
+export default FormTextField;

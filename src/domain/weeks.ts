@@ -1,0 +1,26 @@
+import {addLocalDays} from './rules';
+import {toEpochDay} from './streaks';
+import type {Weekday} from './types';
+
+export const DAYS_PER_WEEK = 7;
+
+// 1970-01-01 was a Thursday.
+const EPOCH_WEEKDAY = 4;
+
+/** Returns the index of `epochDay` in its week, from 0 to 6. */
+export function getIndexInWeek(
+  epochDay: number,
+  firstDayOfWeek: Weekday,
+): number {
+  return (epochDay + EPOCH_WEEKDAY - firstDayOfWeek) % DAYS_PER_WEEK;
+}
+
+export function getWeekStart(
+  localDate: string,
+  firstDayOfWeek: Weekday,
+): string {
+  return addLocalDays(
+    localDate,
+    -getIndexInWeek(toEpochDay(localDate), firstDayOfWeek),
+  );
+}

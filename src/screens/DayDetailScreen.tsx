@@ -1,0 +1,3 @@
+const DayDetailScreen = () => null;
+
+export default DayDetailScreen;

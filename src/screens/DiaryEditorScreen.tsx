@@ -1,0 +1,3 @@
+const DiaryEditorScreen = () => null;
+
+export default DiaryEditorScreen;

@@ -1,0 +1,3 @@
+const FriendsScreen = () => null;
+
+export default FriendsScreen;

@@ -1,0 +1,3 @@
+const CodeEntryScreen = () => null;
+
+export default CodeEntryScreen;

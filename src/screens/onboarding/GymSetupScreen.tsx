@@ -1,0 +1,3 @@
+const GymSetupScreen = () => null;
+
+export default GymSetupScreen;

@@ -1,0 +1,3 @@
+const PasskeyOfferScreen = () => null;
+
+export default PasskeyOfferScreen;

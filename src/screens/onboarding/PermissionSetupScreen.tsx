@@ -1,0 +1,3 @@
+const PermissionSetupScreen = () => null;
+
+export default PermissionSetupScreen;

@@ -1,0 +1,3 @@
+const ProfileSetupScreen = () => null;
+
+export default ProfileSetupScreen;

@@ -1,0 +1,3 @@
+const AutoRecordScreen = () => null;
+
+export default AutoRecordScreen;

@@ -1,0 +1,3 @@
+const BlockedPeopleScreen = () => null;
+
+export default BlockedPeopleScreen;

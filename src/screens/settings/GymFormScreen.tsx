@@ -1,0 +1,3 @@
+const GymFormScreen = () => null;
+
+export default GymFormScreen;

@@ -1,0 +1,3 @@
+const GymsScreen = () => null;
+
+export default GymsScreen;

@@ -1,0 +1,3 @@
+const PasskeysScreen = () => null;
+
+export default PasskeysScreen;

@@ -1,0 +1,3 @@
+const ProfileFormScreen = () => null;
+
+export default ProfileFormScreen;

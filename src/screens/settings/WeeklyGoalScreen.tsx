@@ -1,0 +1,3 @@
+const WeeklyGoalScreen = () => null;
+
+export default WeeklyGoalScreen;

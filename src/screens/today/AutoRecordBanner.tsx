@@ -1,0 +1,3 @@
+const AutoRecordBanner = () => null;
+
+export default AutoRecordBanner;

@@ -1,0 +1,3 @@
+const DiaryPrompt = () => null;
+
+export default DiaryPrompt;

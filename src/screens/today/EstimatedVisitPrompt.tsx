@@ -1,0 +1,3 @@
+const EstimatedVisitPrompt = () => null;
+
+export default EstimatedVisitPrompt;

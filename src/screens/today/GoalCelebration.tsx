@@ -1,0 +1,3 @@
+const GoalCelebration = () => null;
+
+export default GoalCelebration;

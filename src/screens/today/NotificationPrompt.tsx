@@ -1,0 +1,3 @@
+const NotificationPrompt = () => null;
+
+export default NotificationPrompt;

@@ -1,0 +1,5 @@
+const {startTestHost} = require('./testHost');
+
+module.exports = async () => {
+  globalThis.stopTestHost = await startTestHost();
+};
