@@ -40,7 +40,7 @@ export function createDevContext(options: DevContextOptions): DevContext {
   return {
     config: {
       authSecret: randomBytes(32).toString('hex'),
-      trustedProxyCount: 0,
+      trustedProxies: [],
       passkeyRpId: 'localhost',
       passkeyOrigins: [options.passkeyOrigin ?? 'http://localhost:5173'],
       androidCertFingerprints: [],

@@ -119,6 +119,7 @@ footer {
 
 .lead {
   text-align: center;
+  text-wrap: balance;
 }
 
 .button {

@@ -21,7 +21,7 @@ export function createApp(
   contractValidator = createContractValidator(),
 ): Express {
   const app = express();
-  app.set('trust proxy', context.config.trustedProxyCount);
+  app.set('trust proxy', context.config.trustedProxies);
   app.set('etag', false);
 
   app.use(createRequestLogger(context.logger), helmet());

@@ -1,8 +1,9 @@
+import {isIP} from 'node:net';
 import * as v from 'valibot';
 
 export interface AppConfig {
   authSecret: string;
-  trustedProxyCount: number;
+  trustedProxies: string[];
   passkeyRpId: string;
   passkeyOrigins: string[];
   androidCertFingerprints: string[];
@@ -24,6 +25,17 @@ const integerSchema = v.pipe(
   v.string(),
   v.digits('must be a non-negative integer'),
   v.transform(Number),
+);
+const listSchema = v.pipe(
+  v.string(),
+  v.transform(list => list.split(/[\s,]+/).filter(Boolean)),
+);
+const proxySchema = v.pipe(
+  v.string(),
+  v.check(
+    proxy => proxy === 'loopback' || isIP(proxy.replace(/\/\d+$/, '')) !== 0,
+    'must be an IP address, a subnet or "loopback"',
+  ),
 );
 const fingerprintSchema = v.pipe(
   v.string(),
@@ -62,7 +74,10 @@ const environmentSchema = v.object(
       v.string(),
       v.minLength(32, 'must have at least 32 characters'),
     ),
-    TRUST_PROXY: v.optional(integerSchema, '0'),
+    TRUST_PROXY: v.optional(
+      v.pipe(listSchema, v.array(proxySchema)),
+      'loopback',
+    ),
     SUPPORT_EMAIL: v.optional(
       v.pipe(v.string(), v.rfcEmail('must be an e-mail address')),
     ),
@@ -73,11 +88,7 @@ const environmentSchema = v.object(
       ),
     ),
     ANDROID_CERT_FINGERPRINTS: v.optional(
-      v.pipe(
-        v.string(),
-        v.transform(list => list.split(/[\s,]+/).filter(Boolean)),
-        v.array(fingerprintSchema),
-      ),
+      v.pipe(listSchema, v.array(fingerprintSchema)),
       '',
     ),
   },
@@ -96,7 +107,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   });
   if (!result.success) {
     const messages = result.issues.map(
-      issue => `${v.getDotPath(issue)} ${issue.message}`,
+      issue => `${issue.path?.[0].key} ${issue.message}`,
     );
     throw new Error(`Invalid configuration: ${messages.join('; ')}`);
   }
@@ -109,7 +120,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     authSecret: variables.AUTH_SECRET,
-    trustedProxyCount: variables.TRUST_PROXY,
+    trustedProxies: variables.TRUST_PROXY,
     passkeyRpId: publicUrl.hostname,
     passkeyOrigins: [
       publicUrl.origin,

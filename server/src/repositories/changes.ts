@@ -15,6 +15,12 @@ interface Change {
   deletedId: string | null;
 }
 
+export function selectChangeSequence(db: Database, userId: string): number {
+  return Number(
+    db.getValue('SELECT change_sequence FROM users WHERE id = ?', userId),
+  );
+}
+
 export function incrementChangeSequence(db: Database, userId: string): number {
   return Number(
     db.getValue(

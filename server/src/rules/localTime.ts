@@ -47,6 +47,10 @@ function toWallClock(instant: Date, timeZone: string): Date {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
+  // A non-ASCII letter such as U+212A can lowercase to a valid zone's cache key.
+  if (!/^[\w/:+-]+$/.test(timeZone)) {
+    return false;
+  }
   try {
     getFormatter(timeZone);
     return true;

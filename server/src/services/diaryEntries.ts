@@ -71,13 +71,14 @@ export function listDiaryEntries(
   userId: string,
   cursor: number,
 ): DiaryEntryPage {
-  const page = getChangePage(
+  return getChangePage(
     db,
-    'diary_entries',
-    userId,
-    cursor,
-    limits.diaryEntriesPerPage,
+    {
+      table: 'diary_entries',
+      userId,
+      cursor,
+      pageSize: limits.diaryEntriesPerPage,
+    },
+    range => selectChangedDiaryEntries(db, range),
   );
-  const range = {userId, after: cursor, through: page.cursor};
-  return {items: selectChangedDiaryEntries(db, range), ...page};
 }

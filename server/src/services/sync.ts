@@ -4,30 +4,42 @@ import {
   hasTombstone,
   insertTombstone,
   selectChanges,
+  selectChangeSequence,
+  type ChangeRange,
   type SyncedTable,
 } from '../repositories/changes.ts';
 import {deleteRow} from '../repositories/ownedRecords.ts';
 import {assertRecordAccess} from './authorization.ts';
 
-interface ChangePage {
+interface PageRequest {
+  table: SyncedTable;
+  userId: string;
+  cursor: number;
+  pageSize: number;
+}
+
+interface ChangePage<Item> {
+  items: Item[];
   deletedIds: string[];
   cursor: number;
   hasMore: boolean;
 }
 
-/** Describes the next `pageSize` changes after `cursor`, without their records. */
-export function getChangePage(
+/** Returns the next `pageSize` changes after `cursor`. */
+export function getChangePage<Item>(
   db: Database,
-  table: SyncedTable,
-  userId: string,
-  cursor: number,
-  pageSize: number,
-): ChangePage {
-  const changes = selectChanges(db, table, userId, cursor, pageSize + 1);
+  {table, userId, cursor, pageSize}: PageRequest,
+  selectItems: (range: ChangeRange) => Item[],
+): ChangePage<Item> {
+  // After a backup is restored, a phone's cursor can be ahead of the database.
+  const after = cursor > selectChangeSequence(db, userId) ? 0 : cursor;
+  const changes = selectChanges(db, table, userId, after, pageSize + 1);
   const pageChanges = changes.slice(0, pageSize);
+  const through = pageChanges.at(-1)?.sequence ?? after;
   return {
+    items: selectItems({userId, after, through}),
     deletedIds: pageChanges.flatMap(change => change.deletedId ?? []),
-    cursor: pageChanges.at(-1)?.sequence ?? cursor,
+    cursor: through,
     hasMore: changes.length > pageSize,
   };
 }

@@ -109,13 +109,9 @@ export function listVisits(
   userId: string,
   cursor: number,
 ): VisitPage {
-  const page = getChangePage(
+  return getChangePage(
     db,
-    'visits',
-    userId,
-    cursor,
-    limits.visitsPerPage,
+    {table: 'visits', userId, cursor, pageSize: limits.visitsPerPage},
+    range => selectChangedVisits(db, range, clock.now()),
   );
-  const range = {userId, after: cursor, through: page.cursor};
-  return {items: selectChangedVisits(db, range, clock.now()), ...page};
 }
