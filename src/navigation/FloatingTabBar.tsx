@@ -5,6 +5,7 @@ import Icon, {type IconName} from '../components/Icon';
 import Touchable from '../components/Touchable';
 import {useTabBarOffset} from '../hooks/useContentStyle';
 import {radii, sizes, spacing, useAppTheme} from '../theme';
+import TabBarScrim from './TabBarScrim';
 import type {MainTabParamList} from './types';
 
 const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
@@ -23,70 +24,76 @@ const FloatingTabBar = ({
   const bottom = useTabBarOffset();
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {bottom, backgroundColor: colors.tabBar, boxShadow: cardShadow},
-      ]}>
-      {state.routes.map(({key, name}, index) => {
-        const isSelected = index === state.index;
-        const badge = descriptors[key]?.options.tabBarBadge;
+    <>
+      <TabBarScrim height={bottom + sizes.tabBar} />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {bottom, backgroundColor: colors.tabBar, boxShadow: cardShadow},
+        ]}>
+        {state.routes.map(({key, name}, index) => {
+          const isSelected = index === state.index;
+          const badge = descriptors[key]?.options.tabBarBadge;
 
-        const selectTab = () => {
-          navigation.emit({
-            type: 'tabPress',
-            target: key,
-            canPreventDefault: true,
-          });
-          navigation.navigate(name);
-        };
+          const selectTab = () => {
+            navigation.emit({
+              type: 'tabPress',
+              target: key,
+              canPreventDefault: true,
+            });
+            navigation.navigate(name);
+          };
 
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={badge ? `${name}, ${badge} new` : name}
-            onPress={selectTab}
-            style={styles.tab}>
-            <View
-              collapsable={false}
-              style={[
-                styles.indicator,
-                isSelected && {backgroundColor: colors.tabIndicator},
-              ]}>
-              <Icon
-                name={TAB_ICONS[name as keyof MainTabParamList]}
-                color={isSelected ? 'tabBar' : 'onTabBar'}
-              />
-              {badge !== undefined && (
-                <View
-                  style={[
-                    styles.badge,
-                    {backgroundColor: colors.badge, borderColor: colors.tabBar},
-                  ]}>
-                  <AppText
-                    variant="chip"
-                    color="onBadge"
-                    allowFontScaling={false}
-                    style={styles.badgeText}>
-                    {badge}
-                  </AppText>
-                </View>
-              )}
-            </View>
-            <AppText
-              variant={isSelected ? 'chip' : 'rowTitle'}
-              color={isSelected ? 'tabIndicator' : 'onTabBar'}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}>
-              {name}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={badge ? `${name}, ${badge} new` : name}
+              onPress={selectTab}
+              style={styles.tab}>
+              <View
+                collapsable={false}
+                style={[
+                  styles.indicator,
+                  isSelected && {backgroundColor: colors.tabIndicator},
+                ]}>
+                <Icon
+                  name={TAB_ICONS[name as keyof MainTabParamList]}
+                  color={isSelected ? 'tabBar' : 'onTabBar'}
+                />
+                {badge !== undefined && (
+                  <View
+                    style={[
+                      styles.badge,
+                      {
+                        backgroundColor: colors.badge,
+                        borderColor: colors.tabBar,
+                      },
+                    ]}>
+                    <AppText
+                      variant="chip"
+                      color="onBadge"
+                      allowFontScaling={false}
+                      style={styles.badgeText}>
+                      {badge}
+                    </AppText>
+                  </View>
+                )}
+              </View>
+              <AppText
+                variant={isSelected ? 'chip' : 'rowTitle'}
+                color={isSelected ? 'tabIndicator' : 'onTabBar'}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}>
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 };
 
