@@ -46,6 +46,8 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: [
+    '!.ci',
+    '!.*.js',
     '/server/',
     'build/',
     'dist/',
@@ -54,7 +56,7 @@ module.exports = {
   ],
   rules: {'react/react-in-jsx-scope': 'off'},
   overrides: [
-    {files: ['test/**/*.js'], env: {node: true, es2021: true}},
+    {files: ['.ci/*.js', 'test/**/*.js'], env: {node: true, es2021: true}},
     restrictImports(['index.js'], DEV),
     restrictImports(['src/**'], ...COMMON),
     restrictImports(
