@@ -1,11 +1,6 @@
+import './mockNativeLibraries';
 import library from 'react-native-background-fetch';
 import {createBackgroundScheduler} from '../backgroundFetch';
-
-jest.mock('react-native-background-fetch', () => ({
-  configure: jest.fn(async () => 2),
-  registerHeadlessTask: jest.fn(),
-  finish: jest.fn(),
-}));
 
 function registerTask(task) {
   jest.clearAllMocks();

@@ -1,13 +1,8 @@
+import './mockNativeLibraries';
 import {Platform} from 'react-native';
 import library from 'react-native-background-geolocation';
 import {createBackgroundLocation} from '../backgroundGeolocation';
 import {createBackgroundGeolocationMock} from './backgroundGeolocationMock';
-
-jest.mock('react-native-background-geolocation', () => ({
-  ...jest.requireActual('@transistorsoft/background-geolocation-types'),
-  __esModule: true,
-  default: {},
-}));
 
 const COORDS = {latitude: 52.52, longitude: 13.4, accuracy: 12};
 const ENTRY = {

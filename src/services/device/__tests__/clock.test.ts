@@ -1,6 +1,5 @@
+import './mockNativeLibraries';
 import {clock} from '../clock';
-
-jest.mock('react-native-localize', () => ({}));
 
 const DAY_MS = 86_400_000;
 

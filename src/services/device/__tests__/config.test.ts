@@ -1,7 +1,6 @@
+import './mockNativeLibraries';
 import Config from 'react-native-config';
 import {readAppConfig} from '../config';
-
-jest.mock('react-native-config', () => ({SUPPORT_EMAIL: 'help@gym.test'}));
 
 function readApiUrl(buildType, apiUrl) {
   global.__DEV__ = buildType === 'debug';

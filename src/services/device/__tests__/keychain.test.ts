@@ -1,12 +1,6 @@
+import './mockNativeLibraries';
 import {getGenericPassword, setGenericPassword} from 'react-native-keychain';
 import {tokenStorage} from '../keychain';
-
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock'},
-  STORAGE_TYPE: {AES_GCM_NO_AUTH: 'noAuthentication'},
-  getGenericPassword: jest.fn(),
-  setGenericPassword: jest.fn(),
-}));
 
 test('stores the token where a locked phone and the widget can read it', async () => {
   setGenericPassword.mockResolvedValue({storage: 'keychain'});

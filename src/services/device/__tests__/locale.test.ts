@@ -1,7 +1,6 @@
+import './mockNativeLibraries';
 import {getCountry} from 'react-native-localize';
 import {locale} from '../locale';
-
-jest.mock('react-native-localize', () => ({getCountry: jest.fn()}));
 
 test.each([
   ['US', 0],

@@ -1,19 +1,7 @@
+import './mockNativeLibraries';
 import notifee, {EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createInstantAlerts, createNotificationDisplay} from '../notifee';
-
-jest.mock('@notifee/react-native', () => ({
-  ...require('@notifee/react-native/dist/types/Notification'),
-  ...require('@notifee/react-native/dist/types/NotificationAndroid'),
-  __esModule: true,
-  default: {
-    createChannel: jest.fn(),
-    displayNotification: jest.fn(),
-    onBackgroundEvent: jest.fn(),
-    onForegroundEvent: jest.fn(),
-    registerForegroundService: jest.fn(),
-  },
-}));
 
 const ARRIVAL = {
   id: 'arrival-1',

@@ -1,9 +1,6 @@
+import './mockNativeLibraries';
 import {Passkey} from 'react-native-passkey';
 import {passkeys} from '../passkeys';
-
-jest.mock('react-native-passkey', () => ({
-  Passkey: {create: jest.fn(), get: jest.fn()},
-}));
 
 test.each([
   ['UserCancelled', 'cancelled'],

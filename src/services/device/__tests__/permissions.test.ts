@@ -1,10 +1,7 @@
+import './mockNativeLibraries';
 import {Platform} from 'react-native';
 import * as library from 'react-native-permissions';
 import {createPermissions} from '../permissions';
-
-jest.mock('react-native-permissions', () =>
-  require('react-native-permissions/mock'),
-);
 
 /** `statuses` is keyed by the last part of a permission's name; the default is `denied`. */
 function createAdapter(platform, statuses) {

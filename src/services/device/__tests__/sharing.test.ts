@@ -1,14 +1,8 @@
+import './mockNativeLibraries';
 import {FileSystem} from 'react-native-file-access';
 import Share from 'react-native-share';
 import {clock} from '../clock';
 import {createSharing} from '../sharing';
-
-jest.mock('react-native-localize', () => ({}));
-jest.mock('react-native-share', () => ({open: jest.fn()}));
-jest.mock('react-native-file-access', () => ({
-  Dirs: {CacheDir: '/cache'},
-  FileSystem: {},
-}));
 
 function createAdapter(initialFiles = []) {
   const files = new Map(initialFiles);

@@ -1,20 +1,9 @@
+import './mockNativeLibraries';
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import AndroidTimePicker from '../views/AndroidTimePicker';
 import GymMap from '../views/GymMap';
 import IosTimePicker from '../views/IosTimePicker';
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: {open: jest.fn(), dismiss: jest.fn()},
-}));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Circle: 'Circle',
-  Marker: 'Marker',
-}));
 
 const PICKED_DATE = new Date('2000-01-01T19:30Z');
 
