@@ -3,40 +3,44 @@ import {getLocalDate} from '../../src/domain/rules';
 import type {ArrivalNotification} from '../../src/domain/types';
 import type {PushGateway} from '../../src/services/notifications';
 
-/** A gateway with no server: it records each send and delivers it on `pollMessages`. */
-export function createFakePushGateway(timeZone: string) {
+interface Send {
+  userId: string;
+  payload: ArrivalNotification;
+}
+
+/** A gateway with no server. It records each send, and `pollMessages` delivers those for `recipientId`. */
+export function createFakePushGateway(recipientId: string, timeZone: string) {
   const messages = createEmitter<ArrivalNotification>();
-  const sentByPairAndDate = new Map<string, ArrivalNotification>();
-  let pushToken: string | null = null;
+  const sendsByPairAndDate = new Map<string, Send>();
+  const listSends = () => Array.from(sendsByPairAndDate.values());
+  let isRegistered = false;
 
   const gateway: PushGateway = {
-    async register(token) {
-      pushToken = token;
+    async register() {
+      isRegistered = true;
     },
     async unregister() {
-      pushToken = null;
+      isRegistered = false;
     },
     onMessage: messages.subscribe,
     async pollMessages() {
-      if (pushToken !== null) {
-        await Promise.all(
-          Array.from(sentByPairAndDate.values(), messages.emit),
-        );
+      for (const {userId, payload} of listSends()) {
+        if (isRegistered && userId === recipientId) {
+          await messages.emit(payload);
+        }
       }
     },
   };
 
   return {
     ...gateway,
+    listSends,
     /** Keeps only the first push for each sender, recipient and date. */
     send(userId: string, payload: ArrivalNotification) {
-      const key = [
-        payload.senderId,
-        userId,
-        getLocalDate(new Date(payload.since), timeZone),
-      ].join('/');
-      if (!sentByPairAndDate.has(key)) {
-        sentByPairAndDate.set(key, payload);
+      const localDate = getLocalDate(new Date(payload.since), timeZone);
+      const key = `${payload.senderId}/${userId}/${localDate}`;
+      if (!sendsByPairAndDate.has(key)) {
+        sendsByPairAndDate.set(key, {userId, payload});
       }
     },
   };

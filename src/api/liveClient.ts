@@ -70,9 +70,13 @@ export function createLiveClient(apiUrl: string) {
     expectResponse(token);
     socket.onopen = () => sendMessage({type: 'auth', token});
     socket.onmessage = event => {
-      failureCount = 0;
+      const message: LiveServerMessage = JSON.parse(event.data);
+      // A socket that closes right after its snapshot still counts as a failure.
+      if (message.type !== 'snapshot') {
+        failureCount = 0;
+      }
       replaceTimer(() => sendHeartbeat(token), HEARTBEAT_INTERVAL_MS);
-      messages.emit(JSON.parse(event.data));
+      messages.emit(message);
     };
     socket.onclose = event => {
       if (event.code === CLOSE_CODE_UNAUTHORIZED) {

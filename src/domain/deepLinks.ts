@@ -13,7 +13,7 @@ export function createInviteUrl(apiUrl: string, handle: string): string {
 /** Returns the screen that `url` opens, or null if it is not one of the app's links. */
 export function parseDeepLink(url: string, apiUrl: string): LinkTarget | null {
   const prefix = [URL_SCHEME, `${apiUrl}/`].find(candidate =>
-    url.startsWith(candidate),
+    url.toLowerCase().startsWith(candidate.toLowerCase()),
   );
   if (prefix === undefined) {
     return null;
@@ -22,7 +22,7 @@ export function parseDeepLink(url: string, apiUrl: string): LinkTarget | null {
   if (route === 'today') {
     return {screen: 'Today'};
   }
-  const handle = normalizeHandle(parameter);
+  const handle = normalizeHandle(parameter.replace(/^%40/, '@'));
   return route === 'invite' && HANDLE_PATTERN.test(handle)
     ? {screen: 'Friends', params: {handle}}
     : null;

@@ -1,12 +1,15 @@
 import {parseDeepLink} from '../domain/deepLinks';
-import {linkReceived} from './pendingLinkSlice';
+import {linkReceived, selectPendingLink} from './pendingLinkSlice';
 import type {AppThunk} from './types';
 
 export const receiveUrl =
   (url: string | null): AppThunk<void> =>
-  (dispatch, _getState, {config}) => {
+  (dispatch, getState, {config}) => {
     const target = url === null ? null : parseDeepLink(url, config.apiUrl);
-    if (target) {
+    // A tap on the widget during sign-up must not discard a pending invite.
+    const hasLowerPriority =
+      target?.screen === 'Today' && selectPendingLink(getState()) !== null;
+    if (target && !hasLowerPriority) {
       dispatch(linkReceived(target));
     }
   };

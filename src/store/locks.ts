@@ -6,14 +6,20 @@ export type Locks = ReturnType<typeof createLocks>;
 export function createLocks() {
   // Uploads and downloads share a mutex, so a page read before a write is never applied after it.
   const recordTransfer = createMutex();
+  // The same holds for the follow list and its writes.
+  const follows = createMutex();
   return {
     recordTransfer,
     flushPendingOps: createCoalescer(recordTransfer),
     loadState: createCoalescer(),
     saveState: createCoalescer(),
     processGeofenceEvents: createCoalescer(),
+    checkPresence: createMutex(),
     reconcileGeofences: createCoalescer(),
-    refreshFollows: createCoalescer(),
+    follows,
+    refreshFollows: createCoalescer(follows),
+    refreshFriendStatuses: createCoalescer(),
+    notificationDisplay: createMutex(),
     publishWidget: createCoalescer(),
     user: createMutex(),
     gyms: createMutex(),

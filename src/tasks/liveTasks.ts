@@ -23,6 +23,7 @@ import {
   offlineChanged,
   selectIsLiveConnected,
 } from '../store/sync/connectionSlice';
+import {selectSync} from '../store/sync/syncSlice';
 import type {AppThunk, RootState} from '../store/types';
 import type {TaskRunner} from './taskRunner';
 
@@ -30,7 +31,7 @@ const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 const applyLiveMessage =
   (message: LiveServerMessage, receivedAt: string): AppThunk<void> =>
-  dispatch => {
+  (dispatch, getState) => {
     switch (message.type) {
       case 'snapshot':
         dispatch(liveConnectionChanged(true));
@@ -51,14 +52,18 @@ const applyLiveMessage =
         dispatch(runBestEffort(refreshFollows()));
         break;
       case 'pong':
-        dispatch(offlineChanged(false));
+        // The socket carries no notification until a failed registration is repeated.
+        if (!selectSync(getState()).isPushRegistered) {
+          dispatch(runBestEffort(pollPushMessages()));
+        }
         break;
     }
+    dispatch(offlineChanged(false));
   };
 
 export function registerLiveTasks(
   {dispatch, getState, observeState, runTask}: TaskRunner,
-  {clock, instantAlerts, live, network}: Services,
+  {clock, instantAlerts, lifecycle, live, network}: Services,
 ) {
   let lastMessageAt: string | null = null;
   let cancelPoll: Unsubscribe | undefined;
@@ -87,6 +92,7 @@ export function registerLiveTasks(
         schedulePoll();
         return Promise.all([
           runTask(refreshFriendStatuses()),
+          runTask(refreshFollows()),
           runTask(pollPushMessages()),
         ]);
       },
@@ -108,6 +114,12 @@ export function registerLiveTasks(
   observeState(selectLiveToken, resetConnection);
   // A socket does not survive a change of network.
   network.onConnectivityChange(resetConnection);
+  // A socket kept in the background may have been dropped unnoticed while the phone slept.
+  lifecycle.onForegroundChange(isForeground => {
+    if (isForeground) {
+      resetConnection();
+    }
+  });
   observeState(selectIsLiveDown, isDown =>
     isDown ? schedulePoll() : cancelPoll?.(),
   );

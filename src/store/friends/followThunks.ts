@@ -1,10 +1,11 @@
 import {hasErrorCode} from '../../domain/requestError';
-import type {Profile} from '../../domain/types';
+import type {Follow, Profile} from '../../domain/types';
 import type {AppThunk} from '../types';
 import {
   followDeleted,
   followSaved,
   followsReceived,
+  selectFollows,
   userBlocked,
 } from './followsSlice';
 import {friendStatusRemoved} from './friendStatusesSlice';
@@ -15,6 +16,12 @@ export const refreshFollows =
     locks.refreshFollows(async () => {
       dispatch(followsReceived(await api.listFollows()));
     });
+
+export const listFollows =
+  (): AppThunk<Promise<Follow[]>> => async (dispatch, getState) => {
+    await dispatch(refreshFollows());
+    return selectFollows(getState());
+  };
 
 /** Resolves to null if no visible user has exactly this handle. */
 export const findProfile =
@@ -33,25 +40,28 @@ export const findProfile =
 /** Follows `userId`, or changes `notify` on the existing follow. */
 export const saveFollow =
   (userId: string, input: {notify?: boolean} = {}): AppThunk =>
-  async (dispatch, _getState, {api}) => {
-    dispatch(followSaved(await api.putFollow(userId, input)));
-  };
+  (dispatch, _getState, {api, locks}) =>
+    locks.follows(async () => {
+      dispatch(followSaved(await api.putFollow(userId, input)));
+    });
 
 export const unfollowUser =
   (userId: string): AppThunk =>
-  async (dispatch, _getState, {api}) => {
-    await api.deleteFollow(userId);
-    dispatch(followDeleted(userId));
-    dispatch(friendStatusRemoved(userId));
-  };
+  (dispatch, _getState, {api, locks}) =>
+    locks.follows(async () => {
+      await api.deleteFollow(userId);
+      dispatch(followDeleted(userId));
+      dispatch(friendStatusRemoved(userId));
+    });
 
 export const blockUser =
   (userId: string): AppThunk =>
-  async (dispatch, _getState, {api}) => {
-    await api.putBlock(userId);
-    dispatch(userBlocked(userId));
-    dispatch(friendStatusRemoved(userId));
-  };
+  (dispatch, _getState, {api, locks}) =>
+    locks.follows(async () => {
+      await api.putBlock(userId);
+      dispatch(userBlocked(userId));
+      dispatch(friendStatusRemoved(userId));
+    });
 
 export const unblockUser =
   (userId: string): AppThunk =>

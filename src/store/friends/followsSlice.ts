@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {compareNames} from '../../domain/rules';
+import {compareNames, MAX_FOLLOW_COUNT} from '../../domain/rules';
 import type {Follow} from '../../domain/types';
 
 /** `isSeen` is true once the Followers tab has shown this user on this phone. */
@@ -50,6 +50,8 @@ export const followsSlice = createSlice({
       follows.find(follow => follow.userId === userId),
     selectNewFollowerCount: follows =>
       follows.filter(follow => !follow.isSeen).length,
+    selectIsFollowLimitReached: follows =>
+      follows.filter(follow => follow.isFollowing).length >= MAX_FOLLOW_COUNT,
   },
 });
 
@@ -60,8 +62,12 @@ export const {
   userBlocked,
   followersSeen,
 } = followsSlice.actions;
-export const {selectFollows, selectFollowByUserId, selectNewFollowerCount} =
-  followsSlice.selectors;
+export const {
+  selectFollows,
+  selectFollowByUserId,
+  selectNewFollowerCount,
+  selectIsFollowLimitReached,
+} = followsSlice.selectors;
 
 /** Each related user is in exactly one group, sorted by name. */
 export const selectFollowGroups = createSelector([selectFollows], follows => {

@@ -18,23 +18,24 @@ export const replaceFriendStatuses =
 
 export const refreshFriendStatuses =
   (): AppThunk =>
-  async (dispatch, getState, {api}) => {
-    const statusesBefore = selectStoredFriendStatuses(getState());
-    // Whatever arrives during the request, by `/live` or otherwise, is newer than its outcome.
-    const isOutdated = () =>
-      selectStoredFriendStatuses(getState()) !== statusesBefore;
-    try {
-      const items = await api.listFriendStatuses();
-      if (!isOutdated()) {
-        dispatch(replaceFriendStatuses(items));
+  (dispatch, getState, {api, locks}) =>
+    locks.refreshFriendStatuses(async () => {
+      const statusesBefore = selectStoredFriendStatuses(getState());
+      // A `/live` message, unfollow or block during the request can be newer than its response.
+      const isOutdated = () =>
+        selectStoredFriendStatuses(getState()) !== statusesBefore;
+      try {
+        const items = await api.listFriendStatuses();
+        if (!isOutdated()) {
+          dispatch(replaceFriendStatuses(items));
+        }
+      } catch (error) {
+        if (
+          !isOutdated() &&
+          !hasErrorCode(error, 'unauthorized', 'session_changed')
+        ) {
+          dispatch(offlineChanged(true));
+        }
+        throw error;
       }
-    } catch (error) {
-      if (
-        !isOutdated() &&
-        !hasErrorCode(error, 'unauthorized', 'session_changed')
-      ) {
-        dispatch(offlineChanged(true));
-      }
-      throw error;
-    }
-  };
+    });

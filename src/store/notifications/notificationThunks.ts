@@ -3,14 +3,19 @@ import type {ArrivalNotification} from '../../domain/types';
 import {runBestEffort} from '../errorReporting';
 import {refreshFriendStatuses} from '../friends/friendStatusThunks';
 import {selectIsSignedIn} from '../session/tokenSlice';
-import {selectIsLiveConnected} from '../sync/connectionSlice';
 import {selectSync, syncProgressed} from '../sync/syncSlice';
 import type {AppThunk} from '../types';
 import {publishWidget} from '../widget';
-import {selectHasNotificationPermission} from './notificationSelectors';
+import {
+  selectActiveNotifications,
+  selectHasNotificationPermission,
+  selectUserIdsAtGym,
+} from './notificationSelectors';
 import {
   notificationShown,
+  notificationsWithdrawn,
   selectShownNotifications,
+  type ShownNotification,
 } from './shownNotificationsSlice';
 
 /** Registers the session for pushes if needed, then receives any that it missed. */
@@ -29,41 +34,45 @@ export const unregisterPushToken =
   (_dispatch, _getState, {pushGateway}) =>
     pushGateway.unregister();
 
+/** Shows `notification` once, and only while its sender is visible and at the gym. */
 export const receiveArrival =
   (notification: ArrivalNotification): AppThunk =>
-  async (dispatch, getState, {notifications}) => {
-    const isDuplicate = selectShownNotifications(getState()).some(
-      ({id}) => id === notification.id,
-    );
-    if (isDuplicate || !selectIsSignedIn(getState())) {
+  async (dispatch, getState, {locks, notifications}) => {
+    const isDuplicate = () =>
+      selectShownNotifications(getState()).some(
+        ({id}) => id === notification.id,
+      );
+    const isSenderAtGym = () =>
+      selectUserIdsAtGym(getState()).has(notification.senderId);
+
+    if (isDuplicate() || !selectIsSignedIn(getState())) {
+      return;
+    }
+    // Either the statuses or the notification are stale. After a failed request, the next poll delivers it again.
+    if (!isSenderAtGym()) {
+      await dispatch(refreshFriendStatuses());
+    }
+    if (isDuplicate() || !isSenderAtGym()) {
       return;
     }
     dispatch(notificationShown(notification));
     if (selectHasNotificationPermission(getState())) {
-      await notifications.showArrival(notification);
-    }
-    // A connected socket has already delivered the friend's new status.
-    if (!selectIsLiveConnected(getState())) {
-      await dispatch(runBestEffort(refreshFriendStatuses()));
+      await locks.notificationDisplay(() =>
+        notifications.showArrival(notification),
+      );
     }
     await dispatch(publishWidget());
   };
 
-/** Withdraws the notifications about friends who have left or are no longer visible. */
-export const cancelArrivalsFrom =
-  (senderIds: string[]): AppThunk =>
-  async (_dispatch, getState, {notifications}) => {
-    const outdated = selectShownNotifications(getState()).filter(({senderId}) =>
-      senderIds.includes(senderId),
-    );
-    if (outdated.length > 0) {
-      await notifications.cancelArrivals(outdated.map(({id}) => id));
+export const cancelArrivals =
+  (arrivals: ShownNotification[]): AppThunk =>
+  async (dispatch, _getState, {locks, notifications}) => {
+    const ids = arrivals.map(({id}) => id);
+    if (ids.length > 0) {
+      dispatch(notificationsWithdrawn(ids));
+      await locks.notificationDisplay(() => notifications.cancelArrivals(ids));
     }
   };
 
 export const cancelAllArrivals = (): AppThunk => (dispatch, getState) =>
-  dispatch(
-    cancelArrivalsFrom(
-      selectShownNotifications(getState()).map(({senderId}) => senderId),
-    ),
-  );
+  dispatch(cancelArrivals(selectActiveNotifications(getState())));

@@ -2,7 +2,12 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {MAX_FOLLOW_COUNT} from '../../domain/rules';
 import type {ArrivalNotification} from '../../domain/types';
 
-type ShownNotification = Pick<ArrivalNotification, 'id' | 'senderId'>;
+export interface ShownNotification extends Pick<
+  ArrivalNotification,
+  'id' | 'senderId'
+> {
+  isWithdrawn: boolean;
+}
 
 // Each friend sends at most one a day, and none is delivered after 6 hours.
 const MAX_STORED_COUNT = 2 * MAX_FOLLOW_COUNT;
@@ -16,13 +21,20 @@ export const shownNotificationsSlice = createSlice({
   reducers: {
     notificationShown: (
       shown,
-      {payload: {id, senderId}}: PayloadAction<ShownNotification>,
-    ) => [...shown, {id, senderId}].slice(-MAX_STORED_COUNT),
+      {payload: {id, senderId}}: PayloadAction<ArrivalNotification>,
+    ) =>
+      [...shown, {id, senderId, isWithdrawn: false}].slice(-MAX_STORED_COUNT),
+    notificationsWithdrawn(shown, {payload: ids}: PayloadAction<string[]>) {
+      for (const notification of shown.filter(({id}) => ids.includes(id))) {
+        notification.isWithdrawn = true;
+      }
+    },
   },
   selectors: {
     selectShownNotifications: shown => shown,
   },
 });
 
-export const {notificationShown} = shownNotificationsSlice.actions;
+export const {notificationShown, notificationsWithdrawn} =
+  shownNotificationsSlice.actions;
 export const {selectShownNotifications} = shownNotificationsSlice.selectors;
