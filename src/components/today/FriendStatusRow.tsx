@@ -12,7 +12,7 @@ import RowContent from '../RowContent';
 import StatusChip from '../StatusChip';
 
 // Separate values, not the status object, so that an unchanged row skips rendering.
-interface FriendStatusRowProps extends Pick<
+export interface FriendStatusRowProps extends Pick<
   FriendStatus,
   'userId' | 'displayName' | 'initials' | 'state' | 'since' | 'minutesToday'
 > {

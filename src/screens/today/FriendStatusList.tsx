@@ -1,8 +1,7 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useRef, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import CardListItem from '../../components/CardListItem';
-import FriendStatusRow from '../../components/today/FriendStatusRow';
+import FriendStatusListItem from '../../components/today/FriendStatusListItem';
 import type {FriendStatus} from '../../domain/types';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useContentStyle} from '../../hooks/useContentStyle';
@@ -41,19 +40,17 @@ const FriendStatusList = ({header, onOpenFriends}: FriendStatusListProps) => {
         </View>
       }
       renderItem={({item, index}) => (
-        <CardListItem
+        <FriendStatusListItem
           isFirst={index === 0}
-          isLast={index === statuses.length - 1}>
-          <FriendStatusRow
-            userId={item.userId}
-            displayName={item.displayName}
-            initials={item.initials}
-            state={item.state}
-            since={item.since}
-            minutesToday={item.minutesToday}
-            timeFormat={timeFormat}
-          />
-        </CardListItem>
+          isLast={index === statuses.length - 1}
+          userId={item.userId}
+          displayName={item.displayName}
+          initials={item.initials}
+          state={item.state}
+          since={item.since}
+          minutesToday={item.minutesToday}
+          timeFormat={timeFormat}
+        />
       )}
     />
   );
