@@ -22,7 +22,7 @@ const ConfirmSheet = ({
   onCancel,
   isBusy,
 }: ConfirmSheetProps) => (
-  <BottomSheet title={title} onDismiss={onCancel}>
+  <BottomSheet title={title} onDismiss={() => !isBusy && onCancel()}>
     <AppText color="onSurfaceVariant">{message}</AppText>
     <ButtonRow
       secondary={{label: cancelLabel, onPress: onCancel, isDisabled: isBusy}}

@@ -15,6 +15,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {spacing} from '../theme';
+import AppText from './AppText';
 import AppTextInput from './AppTextInput';
 import FieldError from './FieldError';
 import FieldFrame from './FieldFrame';
@@ -24,6 +25,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   /** Marks the field when its error is shown elsewhere. */
   isInvalid?: boolean;
+  /** Fixed text before the input, such as "@". */
+  prefix?: string;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<Pick<TextInput, 'focus'>>;
@@ -33,6 +36,7 @@ const TextField = ({
   label,
   error,
   isInvalid = Boolean(error),
+  prefix,
   trailing,
   style,
   ref,
@@ -53,19 +57,27 @@ const TextField = ({
           isActive={isFocused}
           isInvalid={isInvalid}
           trailing={trailing}>
-          <AppTextInput
-            aria-label={label}
-            {...inputProps}
-            ref={input}
-            onFocus={event => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={event => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
-          />
+          <View style={styles.inputRow}>
+            {prefix !== undefined && (
+              <AppText aria-hidden color="onSurfaceVariant">
+                {prefix}
+              </AppText>
+            )}
+            <AppTextInput
+              aria-label={label}
+              {...inputProps}
+              ref={input}
+              style={styles.input}
+              onFocus={event => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={event => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+            />
+          </View>
         </FieldFrame>
       </Pressable>
       <FieldError message={error} />
@@ -75,6 +87,8 @@ const TextField = ({
 
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
+  inputRow: {flexDirection: 'row', alignItems: 'center'},
+  input: {flex: 1, minWidth: 0},
 });
 
 export default TextField;
