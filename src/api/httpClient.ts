@@ -14,7 +14,12 @@ function isJsonObject(body: unknown): body is object {
 }
 
 function isErrorBody(body: unknown): body is ErrorBody {
-  return isJsonObject(body) && 'code' in body && 'message' in body;
+  return (
+    isJsonObject(body) &&
+    'code' in body &&
+    typeof body.code === 'string' &&
+    'message' in body
+  );
 }
 
 /** An answer that is not the API's own, such as a Wi-Fi login page, is a network failure. */
@@ -54,7 +59,8 @@ export function createHttpClient(baseURL: string) {
       throw new RequestError('session_changed');
     }
     const error = findError(response);
-    if (error?.code === 'unauthorized') {
+    // Without a token there is nothing to discard, and a sign-in may be storing a new one.
+    if (error?.code === 'unauthorized' && token !== null) {
       await unauthorized.emit();
     }
     if (error) {

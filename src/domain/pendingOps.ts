@@ -19,8 +19,20 @@ export type PendingOp = QueuedWrite & {
 const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
-export function getRetryDelayMs(failedAttemptCount: number): number {
-  return RETRY_DELAYS_MS[failedAttemptCount - 1] ?? MAX_RETRY_DELAY_MS;
+export type RetrySchedule = Pick<PendingOp, 'attempts' | 'retryAt'>;
+
+/**
+ * Returns the schedule after an attempt that failed at `now`. An attempt before
+ * `retryAt`, as on foreground or reconnection, does not lengthen the delay.
+ */
+export function scheduleRetry(
+  previous: RetrySchedule,
+  now: Date,
+): RetrySchedule {
+  const isEarly = previous.retryAt !== null && now < new Date(previous.retryAt);
+  const attempts = isEarly ? previous.attempts : previous.attempts + 1;
+  const delayMs = RETRY_DELAYS_MS[attempts - 1] ?? MAX_RETRY_DELAY_MS;
+  return {attempts, retryAt: new Date(now.getTime() + delayMs).toISOString()};
 }
 
 // These do not reject the payload, so the PendingOp stays queued.

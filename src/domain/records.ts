@@ -31,6 +31,20 @@ export function applyRecordChanges<T extends {id: string}>(
     .sort((a, b) => compareStrings(getSortKey(a), getSortKey(b)));
 }
 
+/** Returns the records that `changes` neither deletes nor has in the same or a newer version. */
+export function findNewerRecords<T extends {id: string; updatedAt: string}>(
+  records: readonly T[],
+  {upserted = [], deletedIds = []}: RecordChanges<T>,
+): T[] {
+  const updatedAtById = new Map(
+    upserted.map(record => [record.id, record.updatedAt]),
+  );
+  return records.filter(
+    ({id, updatedAt}) =>
+      updatedAt > (updatedAtById.get(id) ?? '') && !deletedIds.includes(id),
+  );
+}
+
 /** Orders by code unit, which is chronological for ISO dates and timestamps. */
 export function compareStrings(a: string, b: string): number {
   if (a === b) {

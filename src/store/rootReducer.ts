@@ -43,6 +43,10 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
+export const INITIAL_STATE = combinedReducer(undefined, {
+  type: 'root/initialized',
+});
+
 export const storedStateLoaded = createAction<Partial<RootState>>(
   'root/storedStateLoaded',
 );

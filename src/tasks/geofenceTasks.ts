@@ -1,3 +1,4 @@
+import type {PendingOp} from '../domain/pendingOps';
 import type {Services} from '../services';
 import {
   selectExpectedGeofences,
@@ -6,21 +7,28 @@ import {
 } from '../store/detection/detectionSelectors';
 import {runDetection} from '../store/detection/detectionThunks';
 import {reconcileGeofences} from '../store/detection/geofenceThunks';
-import {refreshPermissions} from '../store/device/deviceThunks';
 import {selectIsSignedIn} from '../store/session/tokenSlice';
-import {selectNextPendingOp} from '../store/sync/pendingOpsSlice';
+import {
+  selectNextPendingOp,
+  selectPendingOps,
+} from '../store/sync/pendingOpsSlice';
 import type {RootState} from '../store/types';
 import type {TaskRunner} from './taskRunner';
 
+function isArrivalWrite(op: PendingOp): boolean {
+  return (
+    op.kind === 'putVisit' &&
+    op.payload.source === 'auto' &&
+    op.payload.state === 'open'
+  );
+}
+
 /** iOS must not suspend the process during the dwell, nor during the first upload of the arrival. */
 function selectNeedsKeepAlive(state: RootState): boolean {
-  const op = selectNextPendingOp(state);
   const isUploadingArrival =
-    op?.kind === 'putVisit' &&
-    op.attempts === 0 &&
-    op.payload.source === 'auto' &&
-    op.payload.state === 'open' &&
-    selectIsSignedIn(state);
+    selectIsSignedIn(state) &&
+    selectNextPendingOp(state)?.attempts === 0 &&
+    selectPendingOps(state).some(isArrivalWrite);
   return isUploadingArrival || selectRunningDwell(state) !== undefined;
 }
 
@@ -31,7 +39,7 @@ export function registerGeofenceTasks(
   geofencing.registerTask(() => runTask(runDetection({isRefresh: false})));
   runAtDeadline(selectNextDetectionDeadline, runDetection({isRefresh: false}));
 
-  permissions.onLocationAccessChange(() => runTask(refreshPermissions()));
+  permissions.onLocationAccessChange(() => runTask(reconcileGeofences()));
   observeState(selectExpectedGeofences, () => runTask(reconcileGeofences()));
   observeState(selectNeedsKeepAlive, isNeeded =>
     geofencing.setKeepAliveEnabled(isNeeded),

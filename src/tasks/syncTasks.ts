@@ -1,10 +1,10 @@
 import type {Services} from '../services';
+import {runDetection} from '../store/detection/detectionThunks';
 import {selectIsSignedIn} from '../store/session/tokenSlice';
 import {discardToken} from '../store/session/tokenThunks';
 import {offlineChanged, selectIsOffline} from '../store/sync/connectionSlice';
 import {selectNextPendingOp} from '../store/sync/pendingOpsSlice';
 import {syncWithServer} from '../store/sync/refreshThunks';
-import {flushPendingOps} from '../store/sync/uploadThunks';
 import type {TaskRunner} from './taskRunner';
 
 export function registerSyncTasks(
@@ -12,9 +12,10 @@ export function registerSyncTasks(
   {api, network}: Services,
 ) {
   api.onUnauthorized(() => runTask(discardToken()));
+  // Detection sends the queue, once a stored exit has replaced its open write.
   runAtDeadline(
     state => selectNextPendingOp(state)?.retryAt ?? null,
-    flushPendingOps(),
+    runDetection({isRefresh: false}),
   );
 
   network.onConnectivityChange(isOnline =>

@@ -1,4 +1,10 @@
-import type {DetectionContext, DetectionModel, Presence} from './model';
+import type {Visit} from '../types';
+import {
+  REPEATED_ENTRY_WINDOW_MS,
+  type DetectionContext,
+  type DetectionModel,
+  type Presence,
+} from './model';
 import {setPresence} from './presences';
 import {
   closeVisitAsEstimate,
@@ -7,11 +13,16 @@ import {
   updateVisit,
 } from './visitTransitions';
 
+interface Arrival {
+  presence: Presence;
+  start: Date;
+  source: Visit['source'];
+}
+
 function linkPresence(
   model: DetectionModel,
-  presence: Presence,
+  {presence, start}: Arrival,
   visitId: string,
-  start: Date,
 ): DetectionModel {
   return setPresence(
     {...model, lastArrivalAt: start.toISOString()},
@@ -19,37 +30,41 @@ function linkPresence(
   );
 }
 
-/** Ends the dwell of `presence` with exactly one open visit, which its exit will close. */
+function isSameStay(visit: Visit, {presence, start}: Arrival): boolean {
+  const elapsedMs = start.getTime() - Date.parse(visit.start);
+  const isFromOtherPhone =
+    visit.id !== presence.visitId &&
+    visit.gymId === presence.gymId &&
+    elapsedMs <= REPEATED_ENTRY_WINDOW_MS;
+  return visit.source === 'manual' || elapsedMs <= 0 || isFromOtherPhone;
+}
+
+/** Ends the dwell of `arrival.presence` with exactly one open visit, which its exit will close. */
 export function confirmArrival(
   model: DetectionModel,
-  presence: Presence,
-  start: Date,
+  arrival: Arrival,
   context: DetectionContext,
 ): DetectionModel {
+  const {presence, start, source} = arrival;
   const {gymId} = presence;
   const current = findOpenVisit(model.visits);
 
-  // A manual check-in, or a visit that began during this dwell, is the same stay.
-  if (
-    current &&
-    (current.source === 'manual' ||
-      Date.parse(current.start) >= start.getTime())
-  ) {
+  if (current && isSameStay(current, arrival)) {
     const joined =
       current.gymId === null
         ? updateVisit(model, current, {gymId}, context)
         : model;
-    return linkPresence(joined, presence, current.id, start);
+    return linkPresence(joined, arrival, current.id);
   }
 
-  const id = context.createId();
+  const id = context.getArrivalId(gymId, start);
   const closed = current
     ? closeVisitAsEstimate(model, current, start, context)
     : model;
   const opened = openVisit(
     closed,
-    {id, gymId, source: 'auto', start: start.toISOString()},
+    {id, gymId, source, start: start.toISOString()},
     context,
   );
-  return linkPresence(opened, presence, id, start);
+  return linkPresence(opened, arrival, id);
 }

@@ -34,7 +34,7 @@ export function getNextDeadline(
 
 function finishDwell(
   model: DetectionModel,
-  {presence, startedAt, deadline}: RunningDwell,
+  {presence, startedAt, restartCount}: RunningDwell,
   {time, position}: {time: Date; position?: PositionFix | null},
   context: DetectionContext,
 ): DetectionModel {
@@ -42,16 +42,26 @@ function finishDwell(
   if (!gym) {
     return removePresence(model, presence.gymId);
   }
-  // A position taken long after the deadline says nothing about the dwell.
-  const isTimely = time.getTime() - deadline.getTime() <= DWELL_MS;
-  if (position && isTimely && isCertainlyOutside(position, gym)) {
-    const restartCount = (presence.dwell?.restartCount ?? 0) + 1;
+  const elapsedDwellCount = Math.floor(
+    (time.getTime() - startedAt.getTime()) / DWELL_MS,
+  );
+  // A position taken long after the deadline says nothing about the dwell, unless
+  // the previous one was outside too: the two then cover the checks between them.
+  const isRelevant = elapsedDwellCount === 1 || restartCount > 0;
+  if (position && isRelevant && isCertainlyOutside(position, gym)) {
     return setPresence(model, {
       ...presence,
-      dwell: {startedAt: time.toISOString(), restartCount},
+      dwell: {
+        startedAt: time.toISOString(),
+        restartCount: restartCount + elapsedDwellCount,
+      },
     });
   }
-  return confirmArrival(model, presence, startedAt, context);
+  return confirmArrival(
+    model,
+    {presence, start: startedAt, source: 'auto'},
+    context,
+  );
 }
 
 /** Applies, oldest first, each dwell and cap deadline up to `input.time`. */

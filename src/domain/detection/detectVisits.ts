@@ -2,21 +2,31 @@ import {applyDeadlines} from './deadlines';
 import {applyCheckIn, applyCheckOut} from './manualActions';
 import type {DetectionContext, DetectionInput, DetectionModel} from './model';
 import {applyPresenceCheck} from './presenceCheck';
-import {findPresence, removePresence} from './presences';
-import {applyRegionEvent} from './regionEvents';
-import {findOpenVisit} from './visitTransitions';
+import {
+  findLinkedOpenVisit,
+  findPresence,
+  removePresence,
+  setPresence,
+} from './presences';
+import {applyRegionEvent, isAutoRecorded} from './regionEvents';
 
 /**
- * A moved or removed geofence reports no exit. Its presence stays only while it
- * has an open visit, which a position outside the gym can still close.
+ * Cancels the dwell at a moved or removed geofence. A confirmed presence stays: a
+ * position outside can still close its visit, and the entry that the next
+ * registration reports must not open a second one.
  */
 function applyGeofenceChange(
   model: DetectionModel,
   gymId: string,
+  context: DetectionContext,
 ): DetectionModel {
-  const openVisit = findOpenVisit(model.visits);
-  return openVisit && findPresence(model, gymId)?.visitId === openVisit.id
-    ? model
+  const presence = findPresence(model, gymId);
+  const isRetained =
+    presence &&
+    (findLinkedOpenVisit(model, presence) ||
+      (presence.dwell === null && isAutoRecorded(gymId, context)));
+  return isRetained
+    ? setPresence(model, {...presence, dwell: null})
     : removePresence(model, gymId);
 }
 
@@ -49,6 +59,7 @@ export function detectVisits(
       return applyGeofenceChange(
         applyDeadlines(model, input, context),
         input.gymId,
+        context,
       );
   }
 }

@@ -13,7 +13,13 @@ export function applyCheckIn(
   }
   const dwell = findRunningDwell(model.presences);
   if (dwell) {
-    return confirmArrival(model, dwell.presence, dwell.startedAt, context);
+    // After a restart the user overrules the position, which would close an automatic visit.
+    const source = dwell.restartCount > 0 ? 'manual' : 'auto';
+    return confirmArrival(
+      model,
+      {presence: dwell.presence, start: dwell.startedAt, source},
+      context,
+    );
   }
 
   const id = context.createId();

@@ -5,6 +5,8 @@ export const DWELL_MS = 3 * MINUTE_MS;
 export const MAX_DWELL_RESTARTS = 5;
 export const REENTRY_WINDOW_MS = 10 * MINUTE_MS;
 export const REPEATED_ENTRY_WINDOW_MS = 3 * HOUR_MS;
+/** An upper bound on the distance by which the system enlarges a gym's region. */
+export const REGION_MARGIN_M = 500;
 
 export interface Dwell {
   startedAt: string;
@@ -14,7 +16,8 @@ export interface Dwell {
 /** The device is inside a gym's region, as far as the events tell. */
 export interface Presence {
   gymId: string;
-  enteredAt: string;
+  /** Null once a position outside has ended the stay, so the next entry is not a repeat. */
+  enteredAt: string | null;
   /** Null once the arrival is confirmed. */
   dwell: Dwell | null;
   /** The visit that an exit closes, if it is still open. */
@@ -25,8 +28,10 @@ export interface DetectionState {
   presences: Presence[];
   /** The last exit that closed a visit, which a re-entry can reopen. */
   lastExit: {gymId: string; visitId: string; exitedAt: string} | null;
-  /** Events older than this have been processed. */
+  /** An event older than this is outdated. */
   lastEventAt: string | null;
+  /** The last events read from the native store, which a terminated process may not have deleted. */
+  processedEventIds: string[];
   lastArrivalAt: string | null;
   /** Visits whose end was inferred, until the user confirms or corrects it. */
   estimatedVisitIds: string[];
@@ -36,6 +41,7 @@ export const INITIAL_DETECTION_STATE: DetectionState = {
   presences: [],
   lastExit: null,
   lastEventAt: null,
+  processedEventIds: [],
   lastArrivalAt: null,
   estimatedVisitIds: [],
 };
@@ -51,6 +57,8 @@ export interface DetectionContext {
   userId: string;
   gyms: readonly Gym[];
   createId(): string;
+  /** Returns the same id for the same arrival, so a replay cannot upload a second visit. */
+  getArrivalId(gymId: string, start: Date): string;
 }
 
 export interface RegionEvent {
@@ -63,8 +71,6 @@ export interface PresenceCheck {
   type: 'check';
   time: Date;
   position: PositionFix | null;
-  /** True on foreground and background refresh, which also look for a missed exit. */
-  isRefresh: boolean;
 }
 
 export type DetectionInput =

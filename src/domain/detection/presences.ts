@@ -1,3 +1,4 @@
+import type {Visit} from '../types';
 import {
   DWELL_MS,
   MAX_DWELL_RESTARTS,
@@ -10,6 +11,14 @@ export function findPresence(
   gymId: string,
 ): Presence | undefined {
   return model.presences.find(presence => presence.gymId === gymId);
+}
+
+/** Returns the open visit that the exit of `presence` would close. */
+export function findLinkedOpenVisit(
+  model: DetectionModel,
+  {visitId}: Presence,
+): Visit | undefined {
+  return model.visits.find(({id, state}) => id === visitId && state === 'open');
 }
 
 export function removePresence(
@@ -42,6 +51,7 @@ export interface RunningDwell {
   presence: Presence;
   startedAt: Date;
   deadline: Date;
+  restartCount: number;
 }
 
 /** Returns the running dwell that ends first. */
@@ -58,6 +68,7 @@ export function findRunningDwell(
         presence,
         startedAt,
         deadline: new Date(startedAt.getTime() + DWELL_MS),
+        restartCount: presence.dwell.restartCount,
       };
     })
     .sort((a, b) => a.deadline.getTime() - b.deadline.getTime())[0];

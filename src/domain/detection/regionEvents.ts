@@ -18,6 +18,13 @@ import {
   updateVisit,
 } from './visitTransitions';
 
+export function isAutoRecorded(
+  gymId: string,
+  {gyms}: DetectionContext,
+): boolean {
+  return gyms.some(gym => gym.id === gymId && gym.autoRecord);
+}
+
 function findReopenableVisit(
   {lastExit, visits}: DetectionModel,
   {gymId, time}: RegionEvent,
@@ -50,10 +57,7 @@ function applyEntry(
   const isRepeated =
     previousEntry &&
     time.getTime() - Date.parse(previousEntry) <= REPEATED_ENTRY_WINDOW_MS;
-  if (
-    isRepeated ||
-    !context.gyms.some(gym => gym.id === gymId && gym.autoRecord)
-  ) {
+  if (isRepeated || !isAutoRecorded(gymId, context)) {
     return previous;
   }
 
@@ -137,7 +141,7 @@ function applyExit(
 
 const EVENT_HANDLERS = {enter: applyEntry, dwell: applyDwell, exit: applyExit};
 
-function isAlreadyProcessed(
+function isOutdated(
   {lastEventAt}: DetectionModel,
   event: RegionEvent,
   now: Date,
@@ -155,7 +159,7 @@ export function applyRegionEvent(
   event: RegionEvent,
   context: DetectionContext,
 ): DetectionModel {
-  if (isAlreadyProcessed(model, event, context.now)) {
+  if (isOutdated(model, event, context.now)) {
     return model;
   }
   return EVENT_HANDLERS[event.type](

@@ -4,6 +4,8 @@ import {
   deriveVisitOutcome,
   findOverlappingVisit,
   getLocalDate,
+  MIN_VISIT_MINUTES,
+  MINUTE_MS,
 } from '../rules';
 import type {Visit} from '../types';
 import type {DetectionContext, DetectionModel} from './model';
@@ -75,7 +77,16 @@ export function closeVisit(
   end: Date,
   context: DetectionContext,
 ): DetectionModel {
-  if (end.getTime() <= Date.parse(visit.start)) {
+  const startMs = Date.parse(visit.start);
+  // The device clock was set back past the start, so only the user knows the duration.
+  if (context.now.getTime() < startMs) {
+    const minimumEnd = new Date(startMs + MIN_VISIT_MINUTES * MINUTE_MS);
+    return markEstimate(
+      updateVisit(model, visit, {end: minimumEnd.toISOString()}, context),
+      visit.id,
+    );
+  }
+  if (end.getTime() <= startMs) {
     return {...model, visits: model.visits.filter(({id}) => id !== visit.id)};
   }
   return updateVisit(model, visit, {end: end.toISOString()}, context);

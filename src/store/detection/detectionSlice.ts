@@ -10,6 +10,9 @@ export const detectionSlice = createSlice({
   reducers: {
     detectionChanged: (_state, {payload}: PayloadAction<DetectionState>) =>
       payload,
+    geofenceEventsProcessed(state, {payload: ids}: PayloadAction<string[]>) {
+      state.processedEventIds = ids;
+    },
     /** The user has confirmed, corrected or deleted the visit with this id. */
     estimateResolved(state, {payload: visitId}: PayloadAction<string>) {
       state.estimatedVisitIds = state.estimatedVisitIds.filter(
@@ -25,7 +28,8 @@ export const detectionSlice = createSlice({
   },
 });
 
-export const {detectionChanged, estimateResolved} = detectionSlice.actions;
+export const {detectionChanged, geofenceEventsProcessed, estimateResolved} =
+  detectionSlice.actions;
 export const {
   selectDetection,
   selectPresences,

@@ -1,4 +1,4 @@
-import {v4 as createUuid} from 'uuid';
+import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
 import {detectVisits} from '../../domain/detection/detectVisits';
 import type {
   DetectionContext,
@@ -6,6 +6,7 @@ import type {
 } from '../../domain/detection/model';
 import {needsPosition} from '../../domain/detection/presenceCheck';
 import type {Visit} from '../../domain/types';
+import type {GeofenceEvent} from '../../services/location';
 import {getCurrentPosition, readDeviceSettings} from '../device/deviceThunks';
 import {runBestEffort} from '../errorReporting';
 import {selectGyms} from '../gyms/gymsSlice';
@@ -17,9 +18,12 @@ import {queueVisit, queueVisitDeletion} from '../visits/visitThunks';
 import {selectVisits, visitsChanged} from '../visits/visitsSlice';
 import {
   detectionChanged,
+  geofenceEventsProcessed,
   selectDetection,
   selectPresences,
 } from './detectionSlice';
+
+const ARRIVAL_ID_NAMESPACE = '3f0c6a52-9d1e-4b7a-8c44-5e2f71b9a0d6';
 
 const applyVisitChanges =
   (before: Visit[], after: Visit[]): AppThunk<void> =>
@@ -53,6 +57,8 @@ const applyInputs =
       userId: user.id,
       gyms: selectGyms(state),
       createId: createUuid,
+      getArrivalId: (gymId, start) =>
+        deriveUuid(`${gymId}/${start.toISOString()}`, ARRIVAL_ID_NAMESPACE),
     };
     const before = {...selectDetection(state), visits: selectVisits(state)};
     const {visits, ...detection} = inputs.reduce(
@@ -64,6 +70,25 @@ const applyInputs =
     dispatch(detectionChanged(detection));
   };
 
+const applyEvents =
+  (events: GeofenceEvent[]): AppThunk<void> =>
+  (dispatch, getState) => {
+    if (selectCurrentUser(getState()) === null) {
+      return;
+    }
+    const {processedEventIds} = selectDetection(getState());
+    const inputs = events
+      .filter(event => !processedEventIds.includes(event.id))
+      .map(({action, gymId, timestamp}) => ({
+        type: action,
+        gymId,
+        time: new Date(timestamp),
+      }))
+      .sort((a, b) => a.time.getTime() - b.time.getTime());
+    dispatch(applyInputs(inputs));
+    dispatch(geofenceEventsProcessed(events.map(event => event.id)));
+  };
+
 /** Applies the events in the native store, and deletes them once their result is stored. */
 export const processGeofenceEvents =
   (): AppThunk =>
@@ -73,14 +98,7 @@ export const processGeofenceEvents =
       if (events.length === 0) {
         return;
       }
-      const inputs = events
-        .map(({action, gymId, timestamp}) => ({
-          type: action,
-          gymId,
-          time: new Date(timestamp),
-        }))
-        .sort((a, b) => a.time.getTime() - b.time.getTime());
-      dispatch(applyInputs(inputs));
+      dispatch(applyEvents(events));
       await dispatch(saveState());
       await geofencing.deleteEvents(events.map(event => event.id));
     });
@@ -93,21 +111,33 @@ export const applyDetectionInput =
     dispatch(applyInputs([input]));
   };
 
-/** Applies stored events and due deadlines, with a position if one matters, and uploads the result. */
+/** Checks run one at a time: a request that got no position would overrule one that did. */
+const checkPresence =
+  (isRefresh: boolean): AppThunk =>
+  (dispatch, getState, {clock, locks}) =>
+    locks.checkPresence(async () => {
+      const time = clock.now();
+      const position = needsPosition(
+        selectPresences(getState()),
+        time,
+        isRefresh,
+      )
+        ? await dispatch(getCurrentPosition())
+        : null;
+      await dispatch(applyDetectionInput({type: 'check', time, position}));
+    });
+
+/**
+ * Applies stored events and due deadlines, with a position if one matters, and
+ * then sends the queue. In that order, no visit is uploaded as open after its exit.
+ */
 export const runDetection =
   ({isRefresh}: {isRefresh: boolean}): AppThunk =>
-  async (dispatch, getState, {clock}) => {
+  async dispatch => {
     await dispatch(runBestEffort(processGeofenceEvents()));
-
-    const time = clock.now();
-    const position = needsPosition(selectPresences(getState()), time, isRefresh)
-      ? await dispatch(getCurrentPosition())
-      : null;
-    await dispatch(
-      applyDetectionInput({type: 'check', time, position, isRefresh}),
-    );
-
-    await dispatch(saveState());
+    await dispatch(checkPresence(isRefresh));
+    // With a full disk, only the server can keep the visit.
+    await dispatch(runBestEffort(saveState()));
     await dispatch(flushPendingOps());
   };
 

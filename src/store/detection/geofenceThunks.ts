@@ -1,5 +1,8 @@
 import {getDistanceM} from '../../domain/distance';
 import type {Geofence} from '../../services/location';
+import {refreshPermissions} from '../device/deviceThunks';
+import {runBestEffort} from '../errorReporting';
+import {saveState} from '../persistence/persistenceThunks';
 import type {AppThunk} from '../types';
 import {selectExpectedGeofences} from './detectionSelectors';
 import {applyDetectionInput, processGeofenceEvents} from './detectionThunks';
@@ -24,6 +27,8 @@ export const reconcileGeofences =
   (): AppThunk =>
   (dispatch, getState, {clock, geofencing, locks}) =>
     locks.reconcileGeofences(async () => {
+      // Rejects if the permissions are unknown, which must not remove any geofence.
+      await dispatch(refreshPermissions());
       const registered = await geofencing.listGeofences();
       const expected = selectExpectedGeofences(getState());
       const outdated = registered.filter(
@@ -34,7 +39,6 @@ export const reconcileGeofences =
       );
 
       for (const {gymId} of outdated) {
-        await geofencing.removeGeofence(gymId);
         await dispatch(
           applyDetectionInput({
             type: 'geofenceChanged',
@@ -42,6 +46,9 @@ export const reconcileGeofences =
             time: clock.now(),
           }),
         );
+        // Stored first: once the geofence is removed, no later process would see the change.
+        await dispatch(runBestEffort(saveState()));
+        await geofencing.removeGeofence(gymId);
       }
       for (const geofence of missing) {
         await geofencing.addGeofence(geofence);

@@ -3,6 +3,7 @@ import type {
   PermissionStatus,
   PositionFix,
 } from '../../domain/types';
+import {reportError} from '../errorReporting';
 import type {AppThunk} from '../types';
 import {
   deviceSettingsRead,
@@ -50,16 +51,21 @@ export const requestPermission =
 /** Resolves to null without permission or without a fix. Never prompts. */
 export const getCurrentPosition =
   (): AppThunk<Promise<PositionFix | null>> =>
-  async (_dispatch, getState, {lifecycle, position}) => {
+  async (dispatch, getState, {lifecycle, position}) => {
     const {locationWhileUsing, locationAlways, isLocationServiceEnabled} =
       selectPermissions(getState());
     if (!isLocationServiceEnabled || locationWhileUsing !== 'granted') {
       return null;
     }
-    if (lifecycle.isForeground()) {
-      return position.getForegroundPosition();
+    try {
+      if (lifecycle.isForeground()) {
+        return await position.getForegroundPosition();
+      }
+      return locationAlways === 'granted'
+        ? await position.getBackgroundPosition()
+        : null;
+    } catch (error) {
+      dispatch(reportError(error));
+      return null;
     }
-    return locationAlways === 'granted'
-      ? position.getBackgroundPosition()
-      : null;
   };

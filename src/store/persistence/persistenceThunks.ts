@@ -1,5 +1,6 @@
 import {loadStatusChanged, selectLoadStatus} from '../device/deviceSlice';
 import {readDeviceSettings, refreshPermissions} from '../device/deviceThunks';
+import {runBestEffort} from '../errorReporting';
 import {storedStateLoaded} from '../rootReducer';
 import {activateToken} from '../session/tokenThunks';
 import type {AppThunk} from '../types';
@@ -19,7 +20,8 @@ export const loadState =
         const [stored, token] = await Promise.all([
           stateStorage.readState(),
           tokenStorage.getToken(),
-          dispatch(refreshPermissions()),
+          // Manual check-in and the history work without the location library.
+          dispatch(runBestEffort(refreshPermissions())),
         ]);
         const hasUser = Boolean(stored.session?.user);
         // The iOS keychain survives a reinstall.

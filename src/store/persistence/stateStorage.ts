@@ -21,7 +21,7 @@ export function createStateStorage(storage: KeyValueStorage): StateStorage {
 
   async function readManifest(): Promise<Manifest | null> {
     const json = (await storage.getMany([MANIFEST_KEY]))[MANIFEST_KEY];
-    return json ? JSON.parse(json) : null;
+    return typeof json === 'string' ? JSON.parse(json) : null;
   }
 
   return {

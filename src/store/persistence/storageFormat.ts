@@ -1,6 +1,9 @@
-import type {RootState} from '../rootReducer';
+import {INITIAL_STATE, type RootState} from '../rootReducer';
 
-/** A change to the shape of any stored slice needs a new version and a tested migration. */
+/**
+ * A new slice, or a new top-level field of one, starts from its initial value. Any
+ * other change to a stored shape needs a new version and a tested migration.
+ */
 export const STORAGE_VERSION = 1;
 
 export const MANIFEST_KEY = 'manifest';
@@ -59,11 +62,20 @@ export function splitState(state: RootState): Map<string, unknown> {
   return values;
 }
 
+function addInitialValues(stored: unknown, initial: object): unknown {
+  return Array.isArray(initial)
+    ? (stored ?? initial)
+    : Object.assign({}, initial, stored);
+}
+
 /** The inverse of `splitState`. */
 export function joinState(values: Map<string, unknown>): Partial<RootState> {
   const entries = Array.from(values);
   return Object.fromEntries([
-    ...WHOLE_SLICES.map(name => [name, values.get(name)]),
+    ...WHOLE_SLICES.map(name => [
+      name,
+      addInitialValues(values.get(name), INITIAL_STATE[name]),
+    ]),
     ...CHUNKED_SLICES.map(({name}) => [
       name,
       entries

@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {PendingOp} from '../../domain/pendingOps';
+import type {PendingOp, RetrySchedule} from '../../domain/pendingOps';
 
 const initialState: PendingOp[] = [];
 
@@ -29,11 +29,11 @@ export const pendingOpsSlice = createSlice({
       ops.filter(op => op.id !== opId),
     pendingOpFailed(
       ops,
-      {payload}: PayloadAction<{opId: string; retryAt: string}>,
+      {payload}: PayloadAction<RetrySchedule & {opId: string}>,
     ) {
       const op = ops.find(({id}) => id === payload.opId);
       if (op) {
-        op.attempts += 1;
+        op.attempts = payload.attempts;
         op.retryAt = payload.retryAt;
       }
     },
@@ -53,4 +53,15 @@ export const {selectPendingOps, selectNextPendingOp} =
 export const selectPendingRecordIds = createSelector(
   [selectPendingOps],
   ops => new Set(ops.map(op => op.payload.id)),
+);
+
+/** The dates of the diary entries that are saved but not uploaded yet. */
+export const selectPendingDiaryDates = createSelector(
+  [selectPendingOps],
+  ops =>
+    new Set(
+      ops.flatMap(op =>
+        op.kind === 'putDiaryEntry' ? op.payload.localDate : [],
+      ),
+    ),
 );

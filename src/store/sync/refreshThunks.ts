@@ -1,7 +1,4 @@
-import {
-  processGeofenceEvents,
-  runDetection,
-} from '../detection/detectionThunks';
+import {runDetection} from '../detection/detectionThunks';
 import {reconcileGeofences} from '../detection/geofenceThunks';
 import {selectTimeZone} from '../device/deviceSlice';
 import {readDeviceSettings, refreshPermissions} from '../device/deviceThunks';
@@ -15,6 +12,7 @@ import {refreshUser} from '../session/userThunks';
 import type {AppThunk} from '../types';
 import {publishWidget} from '../widget';
 import {downloadHistory} from './downloadThunks';
+import {selectNextPendingOp} from './pendingOpsSlice';
 import {selectSync, syncProgressed} from './syncSlice';
 import {flushPendingOps} from './uploadThunks';
 
@@ -27,6 +25,15 @@ const reportTimeZone =
       dispatch(syncProgressed({reportedTimeZone: timeZone}));
     }
   };
+
+const syncRecords = (): AppThunk => async (dispatch, getState) => {
+  await dispatch(runDetection({isRefresh: false}));
+  await dispatch(downloadHistory());
+  // The download queues the records that a restored server has lost.
+  if (selectNextPendingOp(getState())?.attempts === 0) {
+    await dispatch(flushPendingOps());
+  }
+};
 
 const runInParallel =
   (steps: AppThunk[]): AppThunk =>
@@ -41,8 +48,7 @@ export const syncWithServer = (): AppThunk => async (dispatch, getState) => {
       runInParallel([
         refreshFriendStatuses(),
         reportTimeZone(),
-        flushPendingOps(),
-        downloadHistory(),
+        syncRecords(),
         refreshUser(),
         refreshGyms(),
         refreshFollows(),
@@ -55,10 +61,7 @@ export const syncWithServer = (): AppThunk => async (dispatch, getState) => {
 /** Runs on launch, foreground and background fetch. Never rejects. */
 export const refreshApp = (): AppThunk => async dispatch => {
   dispatch(readDeviceSettings());
-  // Stored events come first, so that no visit is uploaded as open after it has ended.
-  await dispatch(
-    runInParallel([refreshPermissions(), processGeofenceEvents()]),
-  );
+  await dispatch(runBestEffort(refreshPermissions()));
   await dispatch(
     runInParallel([runDetection({isRefresh: true}), syncWithServer()]),
   );

@@ -13,7 +13,8 @@ import {diaryDraftChanged, selectDiaryDraft} from '../diary/diaryDraftsSlice';
 import {diaryEntriesChanged} from '../diary/diaryEntriesSlice';
 import {noticeAdded} from '../noticesSlice';
 import type {AppThunk} from '../types';
-import {serverVisitsReceived, visitsChanged} from '../visits/visitsSlice';
+import {receiveServerVisits} from '../visits/serverVisitThunks';
+import {visitsChanged} from '../visits/visitsSlice';
 
 const keepAsDraft =
   (
@@ -38,7 +39,7 @@ const keepAsDraft =
 export const applyStoredVisit =
   (stored: Visit): AppThunk<void> =>
   dispatch => {
-    dispatch(serverVisitsReceived({upserted: [stored]}));
+    dispatch(receiveServerVisits({upserted: [stored]}));
   };
 
 export const applyStoredDiaryEntry =

@@ -1,18 +1,15 @@
-import {v4 as createUuid} from 'uuid';
 import type {ApiClient} from '../../api/apiClient';
 import {
-  getRetryDelayMs,
   isRefusal,
+  scheduleRetry,
   type PendingOp,
-  type QueuedWrite,
 } from '../../domain/pendingOps';
 import {reportError, runBestEffort} from '../errorReporting';
 import {saveState} from '../persistence/persistenceThunks';
 import {selectIsSignedIn} from '../session/tokenSlice';
 import type {AppThunk} from '../types';
-import {downloadHistory} from './downloadThunks';
+import {downloadHistory, resetCursorAfterRefusal} from './downloadThunks';
 import {
-  pendingOpAdded,
   pendingOpFailed,
   pendingOpRemoved,
   selectNextPendingOp,
@@ -24,19 +21,7 @@ import {
   applyStoredVisit,
 } from './uploadResults';
 
-export const enqueueWrite =
-  (write: QueuedWrite): AppThunk<void> =>
-  (dispatch, _getState, {clock}) => {
-    dispatch(
-      pendingOpAdded({
-        ...write,
-        id: createUuid(),
-        createdAt: clock.now().toISOString(),
-        attempts: 0,
-        retryAt: null,
-      }),
-    );
-  };
+export {enqueueWrite} from './queueThunks';
 
 /** Sends `op` and resolves to the thunk that applies the server's answer, if it has one. */
 async function sendPendingOp(
@@ -80,14 +65,14 @@ const attemptPendingOp =
     } catch (error) {
       if (isRefusal(error)) {
         dispatch(finishPendingOp(op, applyRefusal(op, error)));
+        dispatch(resetCursorAfterRefusal(op));
         // Fetches the conflicting record. Not awaited: it needs the lock that the flush holds.
         dispatch(runBestEffort(downloadHistory()));
         return true;
       }
-      const retryAt = new Date(
-        clock.now().getTime() + getRetryDelayMs(op.attempts + 1),
+      dispatch(
+        pendingOpFailed({opId: op.id, ...scheduleRetry(op, clock.now())}),
       );
-      dispatch(pendingOpFailed({opId: op.id, retryAt: retryAt.toISOString()}));
       dispatch(reportError(error));
       return false;
     }

@@ -10,44 +10,15 @@ import type {LocalVisit, Visit} from '../../domain/types';
 
 const initialState: LocalVisit[] = [];
 
-type VisitChanges = RecordChanges<LocalVisit>;
-
-function applyChanges(
-  visits: LocalVisit[],
-  changes: VisitChanges,
-): LocalVisit[] {
-  return applyRecordChanges(visits, changes, visit => visit.start);
-}
-
-/**
- * Drops the versions that the phone already has or has outdated. That includes a
- * visit closed by the server's 6-hour cap: detection caps it and asks for the end.
- */
-function keepNewerVersions(
-  visits: LocalVisit[],
-  changes: VisitChanges,
-): VisitChanges {
-  const updatedAtById = new Map(
-    visits.map(visit => [visit.id, visit.updatedAt]),
-  );
-  const upserted = changes.upserted?.filter(
-    visit => visit.updatedAt > (updatedAtById.get(visit.id) ?? ''),
-  );
-  return {...changes, upserted};
-}
-
 export const visitsSlice = createSlice({
   name: 'visits',
   initialState,
   // `current` avoids creating a draft proxy for each stored visit.
   reducers: {
-    visitsChanged: (visits, {payload}: PayloadAction<VisitChanges>) =>
-      applyChanges(current(visits), payload),
-    serverVisitsReceived: (visits, {payload}: PayloadAction<VisitChanges>) =>
-      applyChanges(
-        current(visits),
-        keepNewerVersions(current(visits), payload),
-      ),
+    visitsChanged: (
+      visits,
+      {payload}: PayloadAction<RecordChanges<LocalVisit>>,
+    ) => applyRecordChanges(current(visits), payload, visit => visit.start),
   },
   selectors: {
     /** Every visit, oldest first, including discarded and refused ones. */
@@ -57,7 +28,7 @@ export const visitsSlice = createSlice({
   },
 });
 
-export const {visitsChanged, serverVisitsReceived} = visitsSlice.actions;
+export const {visitsChanged} = visitsSlice.actions;
 export const {selectAllVisits, selectVisitById} = visitsSlice.selectors;
 
 /** The visits that the server has not refused, oldest first. */
