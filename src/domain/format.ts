@@ -43,6 +43,12 @@ export function formatMinutes(totalMinutes: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** "0.8 h", "42.5 h", and whole hours from "100 h" */
+export function formatHours(totalMinutes: number): string {
+  const hours = totalMinutes / 60;
+  return `${formatNumber(Number(hours.toFixed(hours < 100 ? 1 : 0)))} h`;
+}
+
 /** "0:24", "37:12", "1:05:09" */
 export function formatTimer(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3600);

@@ -1,3 +1,4 @@
+import type {DateRange} from './calendar';
 import {addLocalDays} from './rules';
 import {toEpochDay} from './streaks';
 import type {Weekday} from './types';
@@ -23,4 +24,21 @@ export function getWeekStart(
     localDate,
     -getIndexInWeek(toEpochDay(localDate), firstDayOfWeek),
   );
+}
+
+/** Returns `weekCount` weeks, oldest first, ending with the week of `today`. */
+export function listRecentWeeks(
+  today: string,
+  weekCount: number,
+  firstDayOfWeek: Weekday,
+): DateRange[] {
+  const currentWeekStart = getWeekStart(today, firstDayOfWeek);
+  return Array.from({length: weekCount}, (_, index) => {
+    const weekOffset = index + 1 - weekCount;
+    const firstDate = addLocalDays(
+      currentWeekStart,
+      weekOffset * DAYS_PER_WEEK,
+    );
+    return {firstDate, lastDate: addLocalDays(firstDate, DAYS_PER_WEEK - 1)};
+  });
 }

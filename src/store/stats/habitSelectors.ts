@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getElapsedMinutes, MIN_VISIT_MINUTES} from '../../domain/rules';
+import {isCountedVisit} from '../../domain/statistics';
 import {calculateStreaks} from '../../domain/streaks';
+import type {Visit} from '../../domain/types';
 import {calculateWeeklyGoalProgress} from '../../domain/weeklyGoal';
 import {
   selectFirstDayOfWeek,
@@ -11,27 +12,25 @@ import {selectWeeklyGoalDays} from '../session/sessionSlice';
 import type {RootState} from '../types';
 import {selectOpenVisit, selectVisits} from '../visits/visitsSlice';
 
-export const selectClosedVisits = createSelector([selectVisits], visits =>
-  visits.filter(visit => visit.state === 'closed'),
-);
-
-/** Returns a date, not the time, so that a clock tick recomputes no statistics. */
-function selectCountedOpenVisitDate(state: RootState): string | null {
+/** Returns the visit, not its minutes, so that a clock tick recomputes no statistics. */
+function selectCountedOpenVisit(state: RootState): Visit | undefined {
   const visit = selectOpenVisit(state);
-  const isCounted =
-    visit &&
-    getElapsedMinutes(visit.start, new Date(selectNowMs(state))) >=
-      MIN_VISIT_MINUTES;
-  return isCounted ? visit.localDate : null;
+  return visit && isCountedVisit(visit, new Date(selectNowMs(state)))
+    ? visit
+    : undefined;
 }
+
+export const selectCountedVisits = createSelector(
+  [selectVisits, selectCountedOpenVisit],
+  (visits, openVisit) =>
+    visits.filter(visit => visit.state === 'closed' || visit === openVisit),
+);
 
 /** The dates that the calendar fills and the streaks count. */
 export const selectCountedDates = createSelector(
-  [selectClosedVisits, selectCountedOpenVisitDate],
-  (visits, openVisitDate): ReadonlySet<string> => {
-    const localDates = new Set(visits.map(visit => visit.localDate));
-    return openVisitDate === null ? localDates : localDates.add(openVisitDate);
-  },
+  [selectCountedVisits],
+  (visits): ReadonlySet<string> =>
+    new Set(visits.map(visit => visit.localDate)),
 );
 
 export const selectStreaks = createSelector(
