@@ -2,29 +2,26 @@ import type {Session} from '../../api/schema.generated';
 import {checkOut} from '../detection/detectionThunks';
 import {reconcileGeofences} from '../detection/geofenceThunks';
 import {runBestEffort} from '../errorReporting';
-import {
-  cancelAllArrivals,
-  unregisterPushToken,
-} from '../notifications/notificationThunks';
+import {unregisterPushToken} from '../notifications/notificationThunks';
 import {saveState} from '../persistence/persistenceThunks';
-import {userDataCleared} from '../rootReducer';
-import {selectPendingRecordIds} from '../sync/pendingOpsSlice';
 import {flushPendingOps} from '../sync/uploadThunks';
 import type {AppThunk} from '../types';
-import {publishWidget} from '../widget';
-import {selectCurrentUser, signedIn} from './sessionSlice';
-import {selectToken} from './tokenSlice';
-import {activateToken, discardToken} from './tokenThunks';
+import {selectUnsentCount} from './sessionSelectors';
+import {
+  deletionRequested,
+  selectCurrentUser,
+  selectDeletionRequestedAt,
+  signedIn,
+} from './sessionSlice';
+import {selectIsSignedIn} from './tokenSlice';
+import {activateToken, discardToken, resetUserState} from './tokenThunks';
 
-/** Removes everything of the stored user from the phone. */
+/** Resolves once everything of the stored user is off the phone. */
 const clearUserData = (): AppThunk => async dispatch => {
-  await dispatch(runBestEffort(cancelAllArrivals()));
-  dispatch(userDataCleared());
   await Promise.all([
-    dispatch(discardToken()),
+    dispatch(resetUserState()),
     dispatch(saveState()),
     dispatch(runBestEffort(reconcileGeofences())),
-    dispatch(runBestEffort(publishWidget())),
   ]);
 };
 
@@ -56,33 +53,53 @@ export const prepareSignOut =
   (): AppThunk<Promise<number>> => async (dispatch, getState) => {
     await dispatch(checkOut());
     await dispatch(flushPendingOps());
-    return selectPendingRecordIds(getState()).size;
+    return selectUnsentCount(getState());
   };
 
 /** Also works offline: the token is erased here, and the server expires the idle session. */
 export const signOut =
   (): AppThunk =>
-  async (dispatch, _getState, {api, live}) => {
-    // The server closes the sockets of a revoked session, which would look like an expiry.
-    live.disconnect();
-    await dispatch(runBestEffort(unregisterPushToken()));
-    await dispatch(runBestEffort(() => api.deleteSession()));
+  async (dispatch, getState, {api, live}) => {
+    if (selectIsSignedIn(getState())) {
+      // The server closes the sockets of a revoked session, which would look like an expiry.
+      live.disconnect();
+      await dispatch(runBestEffort(unregisterPushToken()));
+      await dispatch(runBestEffort(() => api.deleteSession()));
+    }
     await dispatch(clearUserData());
   };
 
-export const deleteAccount =
+/** Stores the request before sending it, so that a later 401 can stand in for a lost response. */
+const requestDeletion =
   (): AppThunk =>
-  async (dispatch, getState, {api, live}) => {
-    // The server closes the deleted user's sockets before it answers, which would look like an expiry.
-    live.disconnect();
-    try {
+  (dispatch, _getState, {api, clock, locks}) =>
+    locks.user(async () => {
+      // Proves that the session has not already expired.
+      await api.getCurrentUser();
+      dispatch(deletionRequested(clock.now().toISOString()));
+      await dispatch(runBestEffort(saveState()));
       await api.deleteAccount();
+    });
+
+/**
+ * Resolves to true once the phone is cleared, and to false while it is unknown whether
+ * the server received the request. Rejects if no request was sent.
+ */
+export const deleteAccount =
+  (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+    try {
+      await dispatch(requestDeletion());
     } catch (error) {
-      const token = selectToken(getState());
-      if (token !== null) {
-        live.connect(token);
+      if (selectDeletionRequestedAt(getState())) {
+        return false;
       }
-      throw error;
+      // Without a user, a 401 or the closed socket has already cleared the phone.
+      if (selectCurrentUser(getState())) {
+        throw error;
+      }
     }
-    await dispatch(clearUserData());
+    await dispatch(runBestEffort(discardToken()));
+    await dispatch(runBestEffort(saveState()));
+    await dispatch(runBestEffort(reconcileGeofences()));
+    return true;
   };
