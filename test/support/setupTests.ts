@@ -7,6 +7,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-globalThis.WebSocket = WebSocket;
+// Unlike the phone's WebSocket, ws throws an `error` event that has no listener.
+globalThis.WebSocket = class extends WebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+};
 
 afterEach(runCleanups);

@@ -41,9 +41,9 @@ export const selectActiveNotifications = createSelector(
   shown => shown.filter(({isWithdrawn}) => !isWithdrawn),
 );
 
-/** The active notifications about friends who have left or are no longer visible. */
+/** The active notifications about friends who have left or are no longer visible; all, once signed out. */
 export const selectOutdatedNotifications = createSelector(
-  [selectActiveNotifications, selectUserIdsAtGym],
-  (active, userIdsAtGym) =>
-    active.filter(({senderId}) => !userIdsAtGym.has(senderId)),
+  [selectActiveNotifications, selectUserIdsAtGym, selectIsSignedIn],
+  (active, userIdsAtGym, isSignedIn) =>
+    active.filter(({senderId}) => !isSignedIn || !userIdsAtGym.has(senderId)),
 );
