@@ -42,7 +42,8 @@ const app = express()
   .use(sendDevError);
 
 const port = await startListening(
-  createServer(app),
+  // A busy test process would reuse an idle connection before noticing that it was closed.
+  createServer({keepAliveTimeout: 0}, app),
   Number(process.env.PORT ?? 0),
   LOOPBACK_HOST,
 );
