@@ -128,3 +128,30 @@ test('swipes page through the months up to this one', async ({openPhone}) => {
   await swipeFromDay(phone, 'Thursday 4 February', -130);
   await expect(phone.getText('March 2027')).toBeVisible();
 });
+
+test('a tap on a drawn bar selects that bar’s week', async ({openPhone}) => {
+  await addEveningVisit('2026-12-22');
+  const phone = await openPhone(sam, {viewport: {width: 320, height: 1100}});
+  await phone.pressTab('Stats');
+  const firstBar = phone.page.locator('rect[opacity]').first();
+  const {x, y} = await firstBar.boundingBox();
+
+  await phone.page.mouse.click(x + 1, y + 1);
+
+  await expect(phone.getText('21 – 27 Dec · 1 visit')).toBeVisible();
+});
+
+test('the animated goal celebration lets a tap through', async ({
+  openPhone,
+  advanceClock,
+}) => {
+  await sam.sendRequest('PUT', '/me', {weeklyGoalDays: 1});
+  const phone = await openPhone(sam, {reducedMotion: 'no-preference'});
+  await phone.enterGym();
+  await advanceClock(10);
+  await expect(phone.getText('Weekly goal reached!')).toBeVisible();
+
+  await phone.pressButton('Your profile');
+
+  await expect(phone.getText('Hi, Sam')).toBeHidden();
+});

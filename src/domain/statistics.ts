@@ -5,9 +5,9 @@ import {
   type DateRange,
 } from './calendar';
 import {sumMinutes} from './ownStatus';
-import {getElapsedMinutes, MIN_VISIT_MINUTES} from './rules';
+import {addLocalDays, getElapsedMinutes, MIN_VISIT_MINUTES} from './rules';
 import type {Visit, Weekday} from './types';
-import {listRecentWeeks} from './weeks';
+import {DAYS_PER_WEEK, listRecentWeeks} from './weeks';
 
 export const CHART_WEEK_COUNT = 12;
 
@@ -62,8 +62,12 @@ export function calculateWeeklyMinutes(
   today: string,
   firstDayOfWeek: Weekday,
 ): WeeklyMinutes {
+  const cutoffDate = addLocalDays(today, -CHART_WEEK_COUNT * DAYS_PER_WEEK);
+  const recentVisits = countedVisits.filter(
+    visit => visit.localDate > cutoffDate,
+  );
   const weeks = listRecentWeeks(today, CHART_WEEK_COUNT, firstDayOfWeek).map(
-    week => calculatePeriodTotals(countedVisits, week),
+    week => calculatePeriodTotals(recentVisits, week),
   );
   const totalMinutes = weeks.reduce((total, week) => total + week.minutes, 0);
   const averagedWeekCount = weeks.filter(week =>

@@ -76,15 +76,15 @@ const MonthPager = ({
           color="onSurface"
           onPress={() => changeMonth(-1)}
         />
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="section"
-          align="center"
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}>
-          {title}
-        </AppText>
+        <View aria-live="polite" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="section"
+            align="center"
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+        </View>
         <IconButton
           icon="chevron-right"
           label="Next month"

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginTop: spacing.xs,
     marginHorizontal: spacing.lg,
     padding: spacing.md,
     borderRadius: radii.card,

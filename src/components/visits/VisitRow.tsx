@@ -70,16 +70,18 @@ const VisitRow = ({
                 {origin}
               </AppText>
             </View>
-            {visit.state === 'open' ? (
-              <StatusChip tone="live" label={length} />
-            ) : (
-              <AppText
-                variant="label"
-                color={mutedColor}
-                style={mutedColor && styles.uncounted}>
-                {length}
-              </AppText>
-            )}
+            <View style={styles.length}>
+              {visit.state === 'open' ? (
+                <StatusChip tone="live" label={length} />
+              ) : (
+                <AppText
+                  variant="label"
+                  color={mutedColor}
+                  style={mutedColor && styles.uncounted}>
+                  {length}
+                </AppText>
+              )}
+            </View>
           </View>
           {notes.map(({icon, color, text}) => (
             <View key={icon} style={styles.note}>
@@ -109,7 +111,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  summary: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  length: {minHeight: 40, justifyContent: 'center'},
   text: {flex: 1},
   uncounted: {textDecorationLine: 'line-through'},
   note: {flexDirection: 'row', gap: 6, marginTop: spacing.xs},

@@ -35,21 +35,19 @@ const WeeklyGoalCard = () => {
       accessibilityHint="Changes your weekly goal"
       onPress={() => navigation.navigate('WeeklyGoal')}>
       <Card style={styles.card}>
-        <ProgressRing size={60} progress={visitedDays / goalDays}>
+        <ProgressRing size={56} progress={visitedDays / goalDays}>
           <AppText variant="button" maxFontSizeMultiplier={1.2}>
             {visitedDays}/{goalDays}
           </AppText>
         </ProgressRing>
         <View style={styles.text}>
-          <View style={styles.titleRow}>
-            <AppText variant="section" style={styles.text}>
-              {title}
-            </AppText>
-            <Icon name="chevron-right" color="onSurfaceVariant" />
-          </View>
+          <AppText variant="section">{title}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {caption}
           </AppText>
+        </View>
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="onSurfaceVariant" />
         </View>
       </Card>
     </Touchable>
@@ -58,8 +56,8 @@ const WeeklyGoalCard = () => {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  titleRow: {flexDirection: 'row', alignItems: 'center'},
   text: {flex: 1},
+  chevron: {marginLeft: -spacing.md, marginRight: -spacing.sm},
 });
 
 export default WeeklyGoalCard;
