@@ -15,7 +15,7 @@ export const GRANTED_PERMISSIONS: PermissionState = {
   isLocationServiceEnabled: true,
 };
 
-const NEW_INSTALL_PERMISSIONS: PermissionState = {
+export const NEW_INSTALL_PERMISSIONS: PermissionState = {
   ...GRANTED_PERMISSIONS,
   locationWhileUsing: 'denied',
   locationAlways: 'denied',

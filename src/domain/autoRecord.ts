@@ -1,4 +1,4 @@
-import type {Gym, PermissionState} from './types';
+import type {Gym, PermissionName, PermissionState} from './types';
 
 export type LocationProblem =
   | 'locationServiceOff'
@@ -34,5 +34,30 @@ export function getAutoRecordStatus(
   }
   return (
     findLocationProblem(permissions) ?? (gyms.length === 0 ? 'noGym' : 'on')
+  );
+}
+
+/** Returns the location permission to prompt for next, or null if no prompt can help. */
+export function findNextLocationPrompt({
+  isLocationServiceEnabled,
+  locationWhileUsing,
+  locationAlways,
+}: PermissionState): PermissionName | null {
+  if (!isLocationServiceEnabled || locationWhileUsing === 'blocked') {
+    return null;
+  }
+  if (locationWhileUsing === 'denied') {
+    return 'locationWhileUsing';
+  }
+  return locationAlways === 'denied' ? 'locationAlways' : null;
+}
+
+/** Returns the permission to prompt for next: location first, then notifications. */
+export function findNextPrompt(
+  permissions: PermissionState,
+): PermissionName | null {
+  return (
+    findNextLocationPrompt(permissions) ??
+    (permissions.notifications === 'denied' ? 'notifications' : null)
   );
 }

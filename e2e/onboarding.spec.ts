@@ -1,0 +1,69 @@
+import {DEV_SIGN_IN_CODE, sendJsonRequest} from '../dev/devServerClient';
+import {HOME_POSITION} from '../dev/fakes/positions';
+import {getDistanceM} from '../src/domain/distance';
+import {expect, test} from './support/fixtures';
+
+const EMAIL = 'nora@example.com';
+
+async function signUp({page, pressButton}) {
+  await page.getByRole('textbox', {name: 'E-mail'}).fill(EMAIL);
+  await pressButton('Send me a code');
+  await page.getByLabel('6-digit code').fill(DEV_SIGN_IN_CODE);
+  await page.getByLabel('Display name').fill('Nora Vik');
+  await page.getByLabel('Handle').fill('nora');
+  await pressButton('Continue');
+}
+
+/** Drags from the center of `locator` by the given pixels. */
+async function dragElement(locator, offsetX, offsetY) {
+  const {mouse} = locator.page();
+  await locator.hover();
+  const {x, y, width, height} = await locator.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, {
+    steps: 40,
+  });
+  await mouse.up();
+}
+
+async function listGyms(server) {
+  const {token} = await server.createSession(EMAIL);
+  return (await sendJsonRequest('GET', `${server.url}/gyms`, undefined, token))
+    .items;
+}
+
+test('a new user signs up, sets a gym, allows the permissions and reaches Today', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await signUp(phone);
+
+  await phone.pressButton('Use my location');
+  await dragElement(phone.page.getByLabel('Gym location'), 100, 0);
+  await dragElement(phone.page.getByRole('slider'), 100, 0);
+  await phone.page.getByLabel('Gym name').fill('Iron Loft');
+  await phone.pressButton('Save gym');
+
+  await phone.pressButton('Allow location always');
+  await phone.pressButton('Allow notifications');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Not now');
+
+  await expect(phone.getText('We’ll check you in at Iron Loft')).toBeVisible();
+  const [gym] = await listGyms(server);
+  expect(gym.radiusM).toBe(250);
+  expect(getDistanceM(HOME_POSITION, gym)).toBeCloseTo(160, -1);
+});
+
+test('onboarding resumes at its step after a restart', async ({openPhone}) => {
+  const phone = await openPhone();
+  await signUp(phone);
+  await expect(phone.getText('Where do you train?')).toBeVisible();
+
+  await phone.restartApp();
+  await phone.pressButton('Skip');
+  await phone.restartApp();
+
+  await expect(phone.getText('Let visits log themselves')).toBeVisible();
+});

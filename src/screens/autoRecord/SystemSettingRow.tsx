@@ -1,0 +1,41 @@
+import Button from '../../components/Button';
+import type {IconName} from '../../components/Icon';
+import IconBadge from '../../components/IconBadge';
+import RowContent from '../../components/RowContent';
+import {useIsCompact} from '../../hooks/useIsCompact';
+import {useOpenSettings} from '../../hooks/useOpenSettings';
+
+interface SystemSettingRowProps {
+  icon: IconName;
+  title: string;
+  instruction: string;
+}
+
+/** Something that is off and that only the system settings can turn on. */
+const SystemSettingRow = ({
+  icon,
+  title,
+  instruction,
+}: SystemSettingRowProps) => {
+  const isCompact = useIsCompact();
+  const openSettings = useOpenSettings();
+  return (
+    <RowContent
+      title={title}
+      subtitle={instruction}
+      subtitleColor="onWarningContainer"
+      leading={!isCompact && <IconBadge name={icon} />}
+      trailing={
+        <Button
+          label="Settings"
+          accessibilityLabel={`Settings for ${title.toLowerCase()}`}
+          variant="tonal"
+          size="small"
+          onPress={openSettings}
+        />
+      }
+    />
+  );
+};
+
+export default SystemSettingRow;
