@@ -36,6 +36,12 @@ const FriendsScreen = ({navigation, route}: TabScreenProps<'Friends'>) => {
   const list = useRef<FlatList<Follow>>(null);
   useScrollToTop(list);
 
+  // A sheet is in a portal, so it would cover the screen that a notification opens.
+  useEffect(
+    () => navigation.addListener('blur', () => setSheet(null)),
+    [navigation],
+  );
+
   const inviteHandle = route.params?.handle;
   useEffect(() => {
     if (inviteHandle !== undefined) {

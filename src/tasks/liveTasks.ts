@@ -29,9 +29,20 @@ import type {TaskRunner} from './taskRunner';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
+/** Nothing polls while the socket is connected, so its heartbeat repeats what has never succeeded. */
+const retryInitialRequests = (): AppThunk<void> => (dispatch, getState) => {
+  const {hasLoadedFollows, isPushRegistered} = selectSync(getState());
+  if (!hasLoadedFollows) {
+    dispatch(runBestEffort(refreshFollows()));
+  }
+  if (!isPushRegistered) {
+    dispatch(runBestEffort(pollPushMessages()));
+  }
+};
+
 const applyLiveMessage =
   (message: LiveServerMessage, receivedAt: string): AppThunk<void> =>
-  (dispatch, getState) => {
+  dispatch => {
     switch (message.type) {
       case 'snapshot':
         dispatch(liveConnectionChanged(true));
@@ -52,10 +63,7 @@ const applyLiveMessage =
         dispatch(runBestEffort(refreshFollows()));
         break;
       case 'pong':
-        // The socket carries no notification until a failed registration is repeated.
-        if (!selectSync(getState()).isPushRegistered) {
-          dispatch(runBestEffort(pollPushMessages()));
-        }
+        dispatch(retryInitialRequests());
         break;
     }
     dispatch(offlineChanged(false));

@@ -249,6 +249,14 @@ describe('options', () => {
     expect(await findTab('Mutual 1')).toBeOnTheScreen();
   });
 
+  test('close when a notification opens Today', async () => {
+    await phone.notifications.pressNotification();
+
+    await waitFor(() =>
+      expect(screen.queryByText('Block')).not.toBeOnTheScreen(),
+    );
+  });
+
   test('Report prepares an e-mail to the support inbox', async () => {
     await pressButton(/^Report/);
 

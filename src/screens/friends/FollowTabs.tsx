@@ -59,7 +59,7 @@ const FollowTabs = ({tab, onSelect}: FollowTabsProps) => {
         <Banner
           icon="cloud-off-outline"
           title="You’re offline"
-          message="This is your saved list. Changes need a connection."
+          message="Changes here need a connection."
         />
       )}
       {groups[tab].length > 0 && note}

@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import ActionRow from '../../components/ActionRow';
 import FieldError from '../../components/FieldError';
 import IconBadge from '../../components/IconBadge';
@@ -18,7 +19,27 @@ interface SearchResultProps {
   onOpenSheet(sheet: PersonSheetState): void;
 }
 
+function describeOutcome(search: SearchState): string | null {
+  switch (search.status) {
+    case 'found':
+      return `Found ${search.profile.displayName}`;
+    case 'notFound':
+      return 'No one found';
+    case 'failed':
+      return search.message;
+    default:
+      return null;
+  }
+}
+
 const SearchResult = ({search, onSubmit, onOpenSheet}: SearchResultProps) => {
+  const outcome = describeOutcome(search);
+  useEffect(() => {
+    if (outcome !== null) {
+      AccessibilityInfo.announceForAccessibility(outcome);
+    }
+  }, [outcome]);
+
   switch (search.status) {
     case 'idle':
       return null;
@@ -46,13 +67,11 @@ const SearchResult = ({search, onSubmit, onOpenSheet}: SearchResultProps) => {
     case 'notFound':
       return (
         <RowGroup>
-          <View accessible role="alert">
-            <RowContent
-              title={`No one goes by @${search.handle}`}
-              subtitle="Check the spelling, or send them an invite."
-              leading={<IconBadge name="account-question" />}
-            />
-          </View>
+          <RowContent
+            title={`No one goes by @${search.handle}`}
+            subtitle="Check the spelling, or send them an invite."
+            leading={<IconBadge name="account-question" />}
+          />
         </RowGroup>
       );
     case 'failed':

@@ -1,6 +1,5 @@
 import {v4 as createUuid} from 'uuid';
 import type {ArrivalNotification} from '../../domain/types';
-import {runBestEffort} from '../errorReporting';
 import {refreshFriendStatuses} from '../friends/friendStatusThunks';
 import {selectIsSignedIn} from '../session/tokenSlice';
 import {selectSync, syncProgressed} from '../sync/syncSlice';

@@ -98,21 +98,27 @@ describe('while connected', () => {
     await waitUntil(() => expect(phone.select(selectIsSignedIn)).toBe(false));
   });
 
-  test('repeats a failed push registration on the next heartbeat', async () => {
-    const live = createStubLiveClient();
-    const phone = await startPhone(server, {services: {live}});
-    const register = jest
-      .spyOn(phone.pushGateway, 'register')
-      .mockRejectedValue(new RequestError('internal_error'));
-    await phone.signIn(sam);
+  test.each([
+    {methodName: 'putPushToken', expected: {isPushRegistered: true}},
+    {methodName: 'listFollows', expected: {hasLoadedFollows: true}},
+  ])(
+    'repeats a failed first $methodName on the next heartbeat',
+    async ({methodName, expected}) => {
+      const live = createStubLiveClient();
+      const phone = await startPhone(server, {services: {live}});
+      const request = jest
+        .spyOn(phone.api, methodName)
+        .mockRejectedValue(new RequestError('internal_error'));
+      await phone.signIn(sam);
 
-    register.mockRestore();
-    await live.emitMessage({type: 'pong'});
+      request.mockRestore();
+      await live.emitMessage({type: 'pong'});
 
-    await waitUntil(() =>
-      expect(phone.select(selectSync).isPushRegistered).toBe(true),
-    );
-  });
+      await waitUntil(() =>
+        expect(phone.select(selectSync)).toMatchObject(expected),
+      );
+    },
+  );
 });
 
 describe('while the socket is down', () => {
