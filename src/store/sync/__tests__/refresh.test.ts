@@ -2,8 +2,8 @@ import {
   forwardRequest,
   loseRequest,
   onWrites,
-  startProxiedPhone,
-} from '../../../../test/support/faultProxy';
+  startInterceptedPhone,
+} from '../../../../test/support/networkFaults';
 import {
   createDiaryFields,
   createVisitFields,
@@ -25,12 +25,12 @@ import {refreshApp} from '../refreshThunks';
 let server;
 let sam;
 let phone;
-let proxy;
+let network;
 
 beforeEach(async () => {
   server = await startServer();
   sam = await server.createAccount('sam');
-  ({phone, proxy} = await startProxiedPhone(server, sam));
+  ({phone, network} = await startInterceptedPhone(server, sam));
 });
 
 const refreshPhone = () => phone.dispatch(refreshApp());
@@ -80,14 +80,12 @@ describe('a refresh', () => {
       parseTimeOfDay('08:00'),
     );
     await sam.addVisit(parseTimeOfDay('12:00'), parseTimeOfDay('12:30'));
-    jest
-      .spyOn(phone.api, 'listVisits')
-      .mockResolvedValueOnce({
-        items: [first],
-        deletedIds: [],
-        cursor: 1,
-        hasMore: true,
-      });
+    jest.spyOn(phone.api, 'listVisits').mockResolvedValueOnce({
+      items: [first],
+      deletedIds: [],
+      cursor: 1,
+      hasMore: true,
+    });
 
     await refreshPhone();
 
@@ -138,7 +136,7 @@ describe('a refresh does not overwrite', () => {
     });
   }
 
-  beforeEach(() => proxy.setFault(onWrites(loseRequest)));
+  beforeEach(() => network.setFault(onWrites(loseRequest)));
 
   test('a pending visit edit', async () => {
     const visit = await addDownloadedVisit();
@@ -168,7 +166,7 @@ describe('a refresh does not overwrite', () => {
     await refreshPhone();
     expect(phone.select(selectDiaryEntries)).toMatchObject([{text: 'Squats'}]);
 
-    proxy.setFault(forwardRequest);
+    network.setFault(forwardRequest);
     await refreshPhone();
 
     expect(phone.select(selectDiaryEntries)).toMatchObject([{text: 'Rowing'}]);
@@ -209,7 +207,7 @@ test('a server restored from a backup receives the records that it lost', async 
   const restoredServer = await startServer();
   const restoredSam = await restoredServer.createAccount('sam');
   const {token} = await restoredServer.createSession(sam.email);
-  proxy.setFault(forward =>
+  network.setFault(forward =>
     forward({origin: restoredServer.url, authorization: `Bearer ${token}`}),
   );
 

@@ -5,8 +5,8 @@ import {
   loseRequest,
   loseResponse,
   onWrites,
-  startProxiedPhone,
-} from '../../../../test/support/faultProxy';
+  startInterceptedPhone,
+} from '../../../../test/support/networkFaults';
 import {
   createDiaryFields,
   createVisitFields,
@@ -27,12 +27,12 @@ import {flushPendingOps} from '../uploadThunks';
 let server;
 let sam;
 let phone;
-let proxy;
+let network;
 
 beforeEach(async () => {
   server = await startServer();
   sam = await server.createAccount('sam');
-  ({phone, proxy} = await startProxiedPhone(server, sam));
+  ({phone, network} = await startInterceptedPhone(server, sam));
 });
 
 async function saveAndSync(thunk) {
@@ -46,7 +46,7 @@ function getDraft() {
 
 describe('retries', () => {
   test('follow after 5 s, 30 s, 2 min, then every 10 min', async () => {
-    proxy.setFault(answerError(500, 'internal_error'));
+    network.setFault(answerError(500, 'internal_error'));
     await saveAndSync(saveVisit(createVisitFields('07:00', '08:00')));
 
     const delaysInSeconds = [];
@@ -68,11 +68,11 @@ describe('retries', () => {
     ['an HTML 200', answerHtml(200)],
     ['an HTML 403', answerHtml(403)],
   ])('upload a visit once after %s', async (_name, fault) => {
-    proxy.setFault(fault);
+    network.setFault(fault);
     await saveAndSync(saveVisit(createVisitFields('07:00', '08:00')));
     expect(phone.select(selectPendingOps)).toHaveLength(1);
 
-    proxy.setFault(forwardRequest);
+    network.setFault(forwardRequest);
     await phone.advanceClock(1);
 
     expect(phone.select(selectPendingOps)).toEqual([]);
@@ -83,10 +83,10 @@ describe('retries', () => {
     ['reconnection', () => phone.network.setOnline(true)],
     ['foreground', () => phone.lifecycle.setForeground(true)],
   ])('do not wait for the backoff on %s', async (_name, triggerFlush) => {
-    proxy.setFault(loseRequest);
+    network.setFault(loseRequest);
     await saveAndSync(saveDiaryEntry(createDiaryFields('Squats')));
 
-    proxy.setFault(forwardRequest);
+    network.setFault(forwardRequest);
     await triggerFlush();
 
     expect(await sam.listItems('/diary-entries')).toMatchObject([
@@ -95,12 +95,12 @@ describe('retries', () => {
   });
 
   test('are suspended by a 401 until the same user signs in', async () => {
-    proxy.setFault(answerError(401, 'unauthorized'));
+    network.setFault(answerError(401, 'unauthorized'));
     await saveAndSync(saveVisit(createVisitFields('07:00', '08:00')));
-    proxy.setFault(forwardRequest);
+    network.setFault(forwardRequest);
     await phone.advanceClock(60);
     expect(phone.select(selectIsSignedIn)).toBe(false);
-    expect(proxy.listWrites()).toHaveLength(1);
+    expect(network.writes).toHaveLength(1);
 
     await phone.signIn(sam);
 
@@ -120,15 +120,12 @@ describe('order', () => {
 
     await phone.network.setOnline(true);
 
-    expect(proxy.listWrites()).toMatchObject([
-      {method: 'DELETE'},
-      {method: 'PUT'},
-    ]);
+    expect(network.writes).toMatchObject([{method: 'DELETE'}, {method: 'PUT'}]);
     expect(await sam.listItems('/visits')).toMatchObject([{minutes: 45}]);
   });
 
   test('a failing write holds back the later ones', async () => {
-    proxy.setFault((forward, {path}) =>
+    network.setFault((forward, {path}) =>
       path.startsWith('/visits/') ? null : forward(),
     );
     await phone.dispatch(saveVisit(createVisitFields('07:00', '08:00')));
@@ -146,7 +143,7 @@ describe('order', () => {
       phone.dispatch(syncWithServer()),
     ]);
 
-    expect(proxy.listWrites()).toHaveLength(2);
+    expect(network.writes).toHaveLength(2);
   });
 });
 
@@ -187,7 +184,7 @@ describe('a refused visit', () => {
 
   test('deletion brings the stored visit back', async () => {
     await saveAndSync(saveVisit(createVisitFields('07:00', '08:00')));
-    proxy.setFault(onWrites(answerError(400, 'invalid_request')));
+    network.setFault(onWrites(answerError(400, 'invalid_request')));
 
     await saveAndSync(deleteVisit(phone.select(selectVisits)[0].id));
 
@@ -236,7 +233,7 @@ describe('diary text becomes a draft beside the stored entry', () => {
 
   test('when an edit is refused', async () => {
     await saveAndSync(saveDiaryEntry(createDiaryFields('Rowing')));
-    proxy.setFault(onWrites(answerError(400, 'invalid_request')));
+    network.setFault(onWrites(answerError(400, 'invalid_request')));
 
     await saveAndSync(saveDiaryEntry(createDiaryFields('Squats')));
 
