@@ -1,9 +1,14 @@
+import type {ExerciseFormValues} from './diaryFormValues';
 import {normalizeName} from './rules';
 import type {DiaryEntry, Exercise} from './types';
 
 /** "5 × 5 · 82.5 kg", "4 × 8 · body weight" */
-export function formatExerciseValues({sets, reps, weightKg}: Exercise): string {
-  return `${sets} × ${reps} · ${weightKg === 0 ? 'body weight' : `${weightKg} kg`}`;
+export function formatExerciseValues({
+  sets,
+  reps,
+  weightKg,
+}: Exercise | ExerciseFormValues): string {
+  return `${sets} × ${reps} · ${weightKg ? `${weightKg} kg` : 'body weight'}`;
 }
 
 /** Returns the exercise names, or the text of an entry without exercises, on one line. */

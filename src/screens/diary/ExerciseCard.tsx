@@ -1,4 +1,4 @@
-import {memo, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -12,8 +12,7 @@ import ExerciseNumberFields from './ExerciseNumberFields';
 import type {DiaryForm} from './useDiaryForm';
 import type {ScrollIntoView} from './useScrollIntoView';
 
-/** Every prop is stable, so a render of the list skips the unchanged cards. */
-interface ExerciseCardProps extends Pick<
+export interface ExerciseCardProps extends Pick<
   DiaryForm,
   'control' | 'getValues' | 'setFocus' | 'setValue'
 > {
@@ -99,4 +98,4 @@ const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingTop: spacing.xs},
 });
 
-export default memo(ExerciseCard);
+export default ExerciseCard;

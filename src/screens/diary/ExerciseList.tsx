@@ -18,10 +18,14 @@ import {
   selectEarlierWorkouts,
   selectExerciseHistory,
 } from '../../store/diary/diarySelectors';
-import ExerciseCard from './ExerciseCard';
+import ExerciseLine from './ExerciseLine';
 import RecentExercises from './RecentExercises';
 import type {DiaryForm} from './useDiaryForm';
+import {useFormErrors} from './useFormErrors';
 import type {ScrollIntoView} from './useScrollIntoView';
+
+// Earlier lines collapse: adding or removing a line renders every mounted input.
+const EXPANDED_LINE_COUNT = 12;
 
 interface ExerciseListProps {
   form: DiaryForm;
@@ -42,6 +46,7 @@ const ExerciseList = ({form, localDate, scrollIntoView}: ExerciseListProps) => {
   const lastWorkout = useAppSelector(state =>
     selectEarlierWorkouts(state, localDate).at(-1),
   );
+  const errors = useFormErrors(form);
   const canAddLine = fields.length < MAX_EXERCISE_COUNT;
 
   function appendLines(
@@ -76,7 +81,7 @@ const ExerciseList = ({form, localDate, scrollIntoView}: ExerciseListProps) => {
         />
       )}
       {fields.map(({id}, index) => (
-        <ExerciseCard
+        <ExerciseLine
           key={id}
           control={control}
           getValues={getValues}
@@ -85,6 +90,8 @@ const ExerciseList = ({form, localDate, scrollIntoView}: ExerciseListProps) => {
           index={index}
           history={history}
           canCopy={canAddLine}
+          canCollapse={index < fields.length - EXPANDED_LINE_COUNT}
+          isInvalid={Boolean(errors.exercises?.[index])}
           scrollIntoView={scrollIntoView}
           onCopy={copyLine}
           onRemove={remove}

@@ -37,6 +37,8 @@ export function useDiaryForm(localDate: string, isClosing: boolean): DiaryForm {
   const form = useForm({
     defaultValues,
     resolver: valibotResolver(diaryFormSchema),
+    // useFormErrors moves the focus.
+    shouldFocusError: false,
   });
   const {getValues, reset, subscribe} = form;
 
