@@ -11,10 +11,10 @@ const LIGHT_COLORS = {
   water: '#BFE2F5',
 };
 const DARK_COLORS = {
-  land: '#0F1B2D',
-  street: '#263A54',
-  park: '#143D2A',
-  water: '#0E3A55',
+  land: '#26374D',
+  street: '#3B506B',
+  park: '#24523F',
+  water: '#174A6B',
 };
 
 /** Fills `area` with a repeating drawing of a town. */

@@ -9,12 +9,13 @@ import {
 import type {Coordinate, Gym, GymInput, PositionFix} from './types';
 
 export const RADIUS_STEP_M = 10;
+export const MISSING_GYM_NAME_MESSAGE = 'Give your gym a name.';
 
 export const gymFormSchema = v.object({
   name: v.pipe(
     v.string(),
     v.transform(normalizeName),
-    v.nonEmpty('Give your gym a name.'),
+    v.nonEmpty(MISSING_GYM_NAME_MESSAGE),
     v.maxCodePoints(
       MAX_GYM_NAME_LENGTH,
       `Use ${MAX_GYM_NAME_LENGTH} characters or fewer.`,

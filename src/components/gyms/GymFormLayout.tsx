@@ -42,7 +42,13 @@ const GymFormLayout = ({map, footer, children}: GymFormLayoutProps) => {
 };
 
 const styles = StyleSheet.create({
-  mapClip: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
+  mapClip: {
+    flex: 1,
+    // The panel overlaps this much, and must not reach the header.
+    minHeight: radii.sheet,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   map: {flex: 1, minHeight: 200},
   panel: {
     flexShrink: 1,

@@ -75,6 +75,14 @@ describe('position', () => {
     expect(await screen.findByText(MAP_HINT)).toBeOnTheScreen();
   });
 
+  test('shows progress while the fix is pending', async () => {
+    phone.position.getForegroundPosition = () => new Promise(() => {});
+
+    await openForm();
+
+    expect(screen.getByText('Finding you…')).toBeOnTheScreen();
+  });
+
   test('shows the map when a retry gets a fix', async () => {
     phone.location.setHasFix(false);
     await openForm();
@@ -157,8 +165,12 @@ describe('without a map', () => {
 });
 
 describe('saving', () => {
-  test('asks for a name', async () => {
-    await openForm('  ');
+  test.each([
+    ['blank', '  '],
+    ['invisible', '\u200B'],
+  ])('refuses a name that is %s', async (_description, name) => {
+    await openForm(name);
+    await tapMap();
 
     await pressButton('Save gym');
 

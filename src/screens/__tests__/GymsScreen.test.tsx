@@ -10,6 +10,7 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 import {startServer, startSignedInPhone} from '../../../test/support/testPhone';
+import {syncProgressed} from '../../store/sync/syncSlice';
 
 let server;
 let sam;
@@ -31,6 +32,23 @@ async function openGyms(options?) {
 async function typeName(name) {
   fireEvent.changeText(await screen.findByLabelText('Gym name'), name);
 }
+
+test('shows a skeleton until the gyms have loaded', async () => {
+  const phone = await openGyms();
+
+  phone.dispatch(syncProgressed({hasLoadedGyms: false}));
+
+  expect(await screen.findByLabelText('Loading gyms')).toBeOnTheScreen();
+});
+
+test('shows an error when the gyms cannot load offline', async () => {
+  const phone = await openGyms();
+
+  await phone.network.setOnline(false);
+  phone.dispatch(syncProgressed({hasLoadedGyms: false}));
+
+  expect(await screen.findByText('Can’t load your gyms')).toBeOnTheScreen();
+});
 
 test('lists a gym after it is added', async () => {
   await openGyms();

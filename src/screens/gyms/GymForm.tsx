@@ -13,9 +13,11 @@ import {useSnackbar} from '../../contexts/SnackbarContext';
 import {getErrorMessage} from '../../domain/errorMessages';
 import {
   isAccurateFix,
+  MISSING_GYM_NAME_MESSAGE,
   toGymInput,
   type GymFormValues,
 } from '../../domain/gymForm';
+import {hasErrorCode} from '../../domain/requestError';
 import type {GymInput} from '../../domain/types';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -43,16 +45,22 @@ const GymForm = ({form, gymId, onSaved, children}: GymFormProps) => {
   const [unconfirmedInput, setUnconfirmedInput] = useState<GymInput>();
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
 
-  const [saveInput, isSaving] = useAsyncAction(
-    async (input: GymInput) => {
-      setUnconfirmedInput(undefined);
-      setSaveErrorMessage(undefined);
-      await dispatch(saveGym(gymId ?? newGymId, input));
-      showSnackbar('Gym saved');
-      onSaved();
-    },
-    error => setSaveErrorMessage(getErrorMessage(error)),
-  );
+  function showSaveError(error: unknown) {
+    // Only the server detects a name that consists of invisible characters.
+    if (hasErrorCode(error, 'invalid_request')) {
+      form.setError('name', {message: MISSING_GYM_NAME_MESSAGE});
+    } else {
+      setSaveErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  const [saveInput, isSaving] = useAsyncAction(async (input: GymInput) => {
+    setUnconfirmedInput(undefined);
+    setSaveErrorMessage(undefined);
+    await dispatch(saveGym(gymId ?? newGymId, input));
+    showSnackbar('Gym saved');
+    onSaved();
+  }, showSaveError);
 
   const submitForm = form.handleSubmit(values => {
     Keyboard.dismiss();

@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import FormFooter from '../../components/account/FormFooter';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import ProgressRing from '../../components/ProgressRing';
 import ScreenContainer from '../../components/ScreenContainer';
@@ -18,6 +19,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {useIsCompact} from '../../hooks/useIsCompact';
 import {selectPermissions} from '../../store/device/deviceSlice';
 import {onboardingStepChanged} from '../../store/session/sessionSlice';
+import {radii, spacing} from '../../theme';
 import {LOCATION_DISCLOSURE} from '../autoRecord/autoRecordMessages';
 import PermissionList from '../autoRecord/PermissionList';
 import ProblemBanner from '../autoRecord/ProblemBanner';
@@ -45,13 +47,13 @@ const PermissionSetupScreen = () => {
       <ScreenScrollView>
         <StepIndicator currentStep={3} />
         {!isCompact && (
-          <View style={styles.illustration}>
+          <Card style={styles.illustration}>
             <ProgressRing
-              size={132}
+              size={120}
               progress={grantedCount / PROMPT_ORDER.length}>
               <Icon name="map-marker-check" size={56} color="primary" />
             </ProgressRing>
-          </View>
+          </Card>
         )}
         <AppText role="heading" variant="screenTitle">
           Let visits log themselves
@@ -79,7 +81,12 @@ const PermissionSetupScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  illustration: {alignItems: 'center'},
+  illustration: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
 });
 
 export default PermissionSetupScreen;
