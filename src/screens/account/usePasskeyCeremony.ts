@@ -18,9 +18,10 @@ const SIGN_IN_CAUSES: Partial<Record<PasskeyErrorCode, string>> = {
   no_passkey: 'There’s no passkey on this phone.',
 };
 
-const REGISTRATION_CAUSES: Partial<Record<PasskeyErrorCode, string>> = {
-  cancelled: 'No passkey was added.',
-  unsupported: 'This phone isn’t set up for passkeys.',
+const REGISTRATION_MESSAGES: Partial<Record<PasskeyErrorCode, string>> = {
+  cancelled: 'No passkey was added. E-mail sign-in still works.',
+  unsupported:
+    'This phone isn’t set up for passkeys. E-mail sign-in still works.',
   already_registered: 'This phone already has your passkey.',
 };
 
@@ -35,7 +36,8 @@ function describeSignInError(error: unknown): string {
 
 function describeRegistrationError(error: unknown): string {
   return error instanceof PasskeyError
-    ? `${REGISTRATION_CAUSES[error.code] ?? 'The passkey couldn’t be added.'} E-mail sign-in still works.`
+    ? (REGISTRATION_MESSAGES[error.code] ??
+        'The passkey couldn’t be added. Please try again.')
     : getErrorMessage(error);
 }
 

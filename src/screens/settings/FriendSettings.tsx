@@ -58,7 +58,7 @@ const FriendSettings = () => {
             title="Instant alerts"
             subtitle={
               hasPermission
-                ? 'Stay connected while the app is closed'
+                ? 'Even while the app is closed'
                 : MISSING_PERMISSION_SUBTITLE
             }
             value={hasInstantAlerts}
