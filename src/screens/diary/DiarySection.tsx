@@ -11,6 +11,7 @@ import {useAppSelector} from '../../hooks/useAppStore';
 import {selectDiaryEntry} from '../../store/diary/diaryEntriesSlice';
 import {selectDiaryDraftOrigin} from '../../store/diary/diarySelectors';
 import {selectPendingRecordIds} from '../../store/sync/pendingOpsSlice';
+import {selectHasLoadedHistory} from '../../store/sync/syncSlice';
 import {spacing} from '../../theme';
 
 const DiarySection = ({localDate}: {localDate: string}) => {
@@ -20,7 +21,14 @@ const DiarySection = ({localDate}: {localDate: string}) => {
     selectDiaryDraftOrigin(state, localDate),
   );
   const pendingRecordIds = useAppSelector(selectPendingRecordIds);
+  const hasLoadedHistory = useAppSelector(selectHasLoadedHistory);
+  const isEmpty = !entry && !draftOrigin;
   const openEditor = () => navigation.navigate('DiaryEditor', {localDate});
+
+  // The day may still have an entry. The visits section shows the state of the download.
+  if (isEmpty && !hasLoadedHistory) {
+    return null;
+  }
 
   return (
     <>
@@ -50,7 +58,7 @@ const DiarySection = ({localDate}: {localDate: string}) => {
           )}
         </Card>
       )}
-      {!entry && !draftOrigin && (
+      {isEmpty && (
         <EmptyState
           icon="notebook-edit-outline"
           title="Nothing written yet"

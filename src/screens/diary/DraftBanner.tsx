@@ -17,7 +17,10 @@ function describeDraft(origin: DiaryDraft['origin'], hasEntry: boolean) {
   if (hasEntry) {
     return {
       title: 'This day has two versions',
-      message: 'Another phone saved an entry. Your draft is below.',
+      message:
+        origin === 'refused'
+          ? 'Another entry was saved first. Your draft is below.'
+          : 'It changed on another phone. Your draft is below.',
     };
   }
   return {
