@@ -12,7 +12,7 @@ const TEXT_BY_PERMISSION = {
     label: 'Allow',
   },
   blocked: {
-    message: 'Allow them in your phone’s settings to use the bells below.',
+    message: 'Allow them in your phone’s settings.',
     label: 'Settings',
   },
   granted: {

@@ -11,7 +11,7 @@ import FoundProfile from './FoundProfile';
 import type {PersonSheetState} from './PersonSheet';
 import type {SearchState} from './useHandleSearch';
 
-const MALFORMED_MESSAGE = `A handle has ${MIN_HANDLE_LENGTH}–${MAX_HANDLE_LENGTH} characters: a–z, 0–9 or _.`;
+const MALFORMED_MESSAGE = `A handle has ${MIN_HANDLE_LENGTH}–${MAX_HANDLE_LENGTH} characters: letters a–z, digits or underscores.`;
 
 interface SearchResultProps {
   search: SearchState;
