@@ -3,7 +3,7 @@ const DEV = {
   message: 'Only entry points in dev/ and tests import dev/.',
 };
 const DEVICE = {
-  group: ['**/device', '**/device/**'],
+  group: ['**/services/device', '**/services/device/**'],
   message:
     'Only index.js imports device adapters; use the Services interfaces.',
 };
