@@ -24,13 +24,19 @@ function expectDayColor(phone, name, color) {
   return expect(square).toHaveCSS('background-color', color);
 }
 
+/** Swipes by touch, as on a phone. A mouse drag would end with a click on the day. */
 async function swipeFromDay(phone, name, distance) {
   const {x, y} = await getCalendarDay(phone, name).boundingBox();
-  const {mouse} = phone.page;
-  await mouse.move(x + 20, y + 20);
-  await mouse.down();
-  await mouse.move(x + 20 + distance, y + 20, {steps: 8});
-  await mouse.up();
+  const session = await phone.page.context().newCDPSession(phone.page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const getPoint = fraction => ({x: x + 20 + fraction * distance, y: y + 20});
+
+  await dispatchTouch('touchStart', [getPoint(0)]);
+  for (const fraction of [0.25, 0.5, 0.75, 1]) {
+    await dispatchTouch('touchMove', [getPoint(fraction)]);
+  }
+  await dispatchTouch('touchEnd', []);
 }
 
 test('acceptance check 2: an exit at eight minutes discards the visit', async ({
@@ -118,7 +124,7 @@ test('a friend sees a manual visit appear and disappear', async ({
 
 test('swipes page through the months up to this one', async ({openPhone}) => {
   await addEveningVisit('2027-03-07');
-  const phone = await openPhone(sam);
+  const phone = await openPhone(sam, {hasTouch: true});
   await phone.pressTab('Stats');
 
   await swipeFromDay(phone, 'Thursday 4 March', -130);
