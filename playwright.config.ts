@@ -20,6 +20,6 @@ export default defineConfig({
     timezoneId: TIME_ZONE,
     actionTimeout: 20000,
     contextOptions: {reducedMotion: 'reduce'},
-    launchOptions: {executablePath},
+    launchOptions: {executablePath, args: ['--disable-gpu']},
   },
 });
