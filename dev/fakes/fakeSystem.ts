@@ -25,8 +25,14 @@ export function createFakeLifecycle(isInitiallyForeground: boolean) {
 
 export function createFakeBackgroundFetch() {
   const tasks = createEmitter();
-  const backgroundFetch: BackgroundFetch = {registerTask: tasks.subscribe};
-  return {...backgroundFetch, runTask: tasks.emit};
+  const wakeUps: {reason: string; delayMs: number}[] = [];
+  const backgroundFetch: BackgroundFetch = {
+    registerTask: tasks.subscribe,
+    async scheduleWakeUp(reason, delayMs) {
+      wakeUps.push({reason, delayMs});
+    },
+  };
+  return {...backgroundFetch, wakeUps, runTask: tasks.emit};
 }
 
 export function createFakeLinks(initialUrl: string | null) {

@@ -22,7 +22,7 @@ import DiaryTextField from './diary/DiaryTextField';
 import DraftBanner from './diary/DraftBanner';
 import ExerciseList from './diary/ExerciseList';
 import {useDiaryForm} from './diary/useDiaryForm';
-import {useLeaveGuard} from './diary/useLeaveGuard';
+import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import {useScrollIntoView} from './diary/useScrollIntoView';
 
 const DiaryEditorScreen = ({

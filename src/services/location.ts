@@ -43,10 +43,10 @@ export interface PositionProvider {
 }
 
 export interface Permissions {
-  /** Never prompts. Android reports a blocked permission as `denied` here. */
+  /** Never prompts. On Android a permission is known to be blocked only after a request. */
   checkPermissions(): Promise<PermissionState>;
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
   /** Reports a change of location permission or location services. */
   onLocationAccessChange(handler: () => Promise<void>): Unsubscribe;
-  openSettings(): Promise<void>;
+  openSettings(page: 'app' | 'locationServices'): Promise<void>;
 }

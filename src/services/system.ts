@@ -36,6 +36,8 @@ export interface NetworkMonitor {
 export interface BackgroundFetch {
   /** Runs `task` about every 15 minutes. Called once per process. */
   registerTask(task: () => Promise<void>): void;
+  /** On Android, requests one extra run in place of an earlier request with this `reason`. */
+  scheduleWakeUp(reason: 'dwell' | 'widget', delayMs: number): Promise<void>;
 }
 
 export interface Links {

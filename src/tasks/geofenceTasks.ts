@@ -32,9 +32,15 @@ function selectNeedsKeepAlive(state: RootState): boolean {
   return isUploadingArrival || selectRunningDwell(state) !== undefined;
 }
 
+/** Android reports one dwell per entry, so a restarted dwell needs a wake-up of its own. */
+function selectRestartedDwellDeadlineMs(state: RootState): number | null {
+  const dwell = selectRunningDwell(state);
+  return dwell && dwell.restartCount > 0 ? dwell.deadline.getTime() : null;
+}
+
 export function registerGeofenceTasks(
   {observeState, runAtDeadline, runTask}: TaskRunner,
-  {geofencing, permissions}: Services,
+  {backgroundFetch, clock, geofencing, permissions}: Services,
 ) {
   geofencing.registerTask(() => runTask(runDetection({isRefresh: false})));
   runAtDeadline(selectNextDetectionDeadline, runDetection({isRefresh: false}));
@@ -44,4 +50,10 @@ export function registerGeofenceTasks(
   observeState(selectNeedsKeepAlive, isNeeded =>
     geofencing.setKeepAliveEnabled(isNeeded),
   );
+  observeState(selectRestartedDwellDeadlineMs, async deadlineMs => {
+    const delayMs = (deadlineMs ?? 0) - clock.now().getTime();
+    if (delayMs > 0) {
+      await backgroundFetch.scheduleWakeUp('dwell', delayMs);
+    }
+  });
 }

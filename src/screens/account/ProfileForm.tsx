@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import FormFooter from '../../components/account/FormFooter';
+import FormFooter from '../../components/FormFooter';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import FormTextField from '../../components/FormTextField';

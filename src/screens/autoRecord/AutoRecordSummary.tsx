@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import InfoRow from '../../components/account/InfoRow';
+import InfoRow from '../../components/InfoRow';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';

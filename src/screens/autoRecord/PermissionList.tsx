@@ -6,8 +6,11 @@ import {selectPermissions} from '../../store/device/deviceSlice';
 import PermissionRow from './PermissionRow';
 import SystemSettingRow from './SystemSettingRow';
 
-const LOCATION_SERVICES_PAGE =
-  Platform.OS === 'android' ? 'Location' : 'Privacy & Security';
+// On iOS the button cannot open the location services page itself.
+const LOCATION_SERVICES_INSTRUCTION =
+  Platform.OS === 'ios'
+    ? 'Off for the whole phone. Look under Privacy & Security'
+    : 'Off for the whole phone';
 
 /** The permissions in `names`, and any other location setting that is off. */
 const PermissionList = ({names}: {names: PermissionName[]}) => {
@@ -20,7 +23,7 @@ const PermissionList = ({names}: {names: PermissionName[]}) => {
         <SystemSettingRow
           icon="crosshairs-off"
           title="Location services"
-          instruction={`Off for the whole phone. Look under ${LOCATION_SERVICES_PAGE}`}
+          instruction={LOCATION_SERVICES_INSTRUCTION}
         />
       )}
       {names.map(name => (

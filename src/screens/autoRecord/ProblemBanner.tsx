@@ -1,5 +1,5 @@
 import Banner from '../../components/Banner';
-import {useOpenSettings} from '../../hooks/useOpenSettings';
+import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
 import {PROBLEM_MESSAGES} from './autoRecordMessages';
 
 interface ProblemBannerProps {
@@ -9,7 +9,7 @@ interface ProblemBannerProps {
 }
 
 const ProblemBanner = ({problem, action}: ProblemBannerProps) => {
-  const openSettings = useOpenSettings();
+  const openSettings = useOpenLocationSettings();
   return (
     <Banner
       icon="map-marker-off"

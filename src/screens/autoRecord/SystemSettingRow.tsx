@@ -3,7 +3,7 @@ import type {IconName} from '../../components/Icon';
 import IconBadge from '../../components/IconBadge';
 import RowContent from '../../components/RowContent';
 import {useIsCompact} from '../../hooks/useIsCompact';
-import {useOpenSettings} from '../../hooks/useOpenSettings';
+import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
 
 interface SystemSettingRowProps {
   icon: IconName;
@@ -18,7 +18,7 @@ const SystemSettingRow = ({
   instruction,
 }: SystemSettingRowProps) => {
   const isCompact = useIsCompact();
-  const openSettings = useOpenSettings();
+  const openSettings = useOpenLocationSettings();
   return (
     <RowContent
       title={title}

@@ -1,10 +1,10 @@
 import {Platform} from 'react-native';
-import InfoRow from '../../components/account/InfoRow';
+import InfoRow from '../../components/InfoRow';
 import ActionRow from '../../components/ActionRow';
 import RowGroup from '../../components/RowGroup';
 import {DWELL_MS} from '../../domain/detection/model';
 import {MIN_VISIT_MINUTES, MINUTE_MS} from '../../domain/rules';
-import {useOpenSettings} from '../../hooks/useOpenSettings';
+import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
 
 const BACKGROUND_TIP =
   Platform.OS === 'android'
@@ -12,7 +12,7 @@ const BACKGROUND_TIP =
     : 'In Settings, keep Background App Refresh on.';
 
 const TroubleshootingTips = () => {
-  const openSettings = useOpenSettings();
+  const openSettings = useOpenLocationSettings();
   return (
     <RowGroup>
       <InfoRow

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import FormFooter from '../../components/account/FormFooter';
+import FormFooter from '../../components/FormFooter';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';

@@ -7,7 +7,7 @@ import SwitchRow from '../../components/SwitchRow';
 import {useAppSelector} from '../../hooks/useAppStore';
 import type {AppScreenProps} from '../../navigation/types';
 import {selectGymById} from '../../store/gyms/gymsSlice';
-import {useLeaveGuard} from '../diary/useLeaveGuard';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import DeleteGymButton from '../gyms/DeleteGymButton';
 import GymForm from '../gyms/GymForm';
 import {useGymForm} from '../gyms/useGymForm';

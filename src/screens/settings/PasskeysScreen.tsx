@@ -1,4 +1,4 @@
-import FormFooter from '../../components/account/FormFooter';
+import FormFooter from '../../components/FormFooter';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';

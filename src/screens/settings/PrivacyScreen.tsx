@@ -1,4 +1,4 @@
-import InfoRow from '../../components/account/InfoRow';
+import InfoRow from '../../components/InfoRow';
 import AppText from '../../components/AppText';
 import RowGroup from '../../components/RowGroup';
 import ScreenContainer from '../../components/ScreenContainer';

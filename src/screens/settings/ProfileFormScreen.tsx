@@ -8,7 +8,7 @@ import {useSnackbar} from '../../contexts/SnackbarContext';
 import type {AppScreenProps} from '../../navigation/types';
 import ProfileForm from '../account/ProfileForm';
 import {useProfileForm} from '../account/useProfileForm';
-import {useLeaveGuard} from '../diary/useLeaveGuard';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 
 const ProfileFormScreen = ({navigation}: AppScreenProps<'ProfileForm'>) => {
   const showSnackbar = useSnackbar();

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import FormFooter from '../../components/account/FormFooter';
+import FormFooter from '../../components/FormFooter';
 import WeeklyGoalStepper from '../../components/account/WeeklyGoalStepper';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';

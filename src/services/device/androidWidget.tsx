@@ -8,15 +8,14 @@ import {darkTheme, lightTheme} from '../../theme';
 import FriendsWidget from '../../widget/FriendsWidget';
 import {getWidgetContent} from '../../widget/widgetContent';
 import {getNextExpiry} from '../../widget/widgetExpiry';
-import type {Clock, LocaleSettings} from '../system';
+import type {BackgroundFetch, Clock, LocaleSettings} from '../system';
 import type {HomeWidget} from '../widget';
-import type {BackgroundScheduler} from './backgroundFetch';
 import {ANDROID_WIDGET_NAMES} from './identifiers';
 
 export function createAndroidWidget(
   clock: Clock,
   locale: LocaleSettings,
-  scheduler: BackgroundScheduler,
+  scheduler: BackgroundFetch,
 ): HomeWidget {
   let scheduledExpiryMs: number | null = null;
 
@@ -51,7 +50,7 @@ export function createAndroidWidget(
     const now = clock.now();
     const expiryMs = getNextExpiry(snapshot?.friends ?? [], now)?.getTime();
     if (expiryMs !== undefined && expiryMs !== scheduledExpiryMs) {
-      await scheduler.scheduleWakeUp(expiryMs - now.getTime());
+      await scheduler.scheduleWakeUp('widget', expiryMs - now.getTime());
       scheduledExpiryMs = expiryMs;
     }
   }

@@ -1,10 +1,6 @@
+import {Platform} from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
 import type {BackgroundFetch, CrashReporter} from '../system';
-
-export interface BackgroundScheduler extends BackgroundFetch {
-  /** Android only. Requests one extra run of the task, in place of an earlier request. */
-  scheduleWakeUp(delayMs: number): Promise<void>;
-}
 
 const HEADLESS_OPTIONS = {
   stopOnTerminate: false,
@@ -14,7 +10,7 @@ const HEADLESS_OPTIONS = {
 
 export function createBackgroundScheduler({
   recordError,
-}: CrashReporter): BackgroundScheduler {
+}: CrashReporter): BackgroundFetch {
   return {
     registerTask(task) {
       async function runTask(taskId: string): Promise<void> {
@@ -40,12 +36,15 @@ export function createBackgroundScheduler({
       });
     },
 
-    async scheduleWakeUp(delayMs) {
-      await NativeBackgroundFetch.scheduleTask({
-        ...HEADLESS_OPTIONS,
-        taskId: 'com.gymcheckfriend.wakeup',
-        delay: delayMs,
-      });
+    async scheduleWakeUp(reason, delayMs) {
+      // iOS runs a scheduled task only when it chooses, usually while charging.
+      if (Platform.OS === 'android') {
+        await NativeBackgroundFetch.scheduleTask({
+          ...HEADLESS_OPTIONS,
+          taskId: `com.gymcheckfriend.${reason}`,
+          delay: delayMs,
+        });
+      }
     },
   };
 }

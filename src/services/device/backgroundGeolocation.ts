@@ -59,7 +59,7 @@ async function runAsBackgroundTask(task: () => Promise<void>): Promise<void> {
 export function createBackgroundLocation({
   recordError,
 }: CrashReporter): BackgroundLocation {
-  const eventStore = createGeofenceEventStore();
+  const eventStore = createGeofenceEventStore({recordError});
   const accessChanges = createEmitter();
   let initialization: Promise<unknown> | null = null;
   let positionWatch: Promise<Subscription> | null = null;

@@ -3,6 +3,7 @@ import BackgroundGeolocation, {
   type Location,
 } from 'react-native-background-geolocation';
 import type {GeofenceEvent} from '../location';
+import type {CrashReporter} from '../system';
 
 const ACTIONS = {ENTER: 'enter', EXIT: 'exit', DWELL: 'dwell'} as const;
 
@@ -18,7 +19,7 @@ function toGeofenceEvent(trigger: GeofenceTrigger): GeofenceEvent {
  * does not promise to write a record before it fires the event, so a delivered
  * event is also held in memory, under the id that its record will have.
  */
-export function createGeofenceEventStore() {
+export function createGeofenceEventStore({recordError}: CrashReporter) {
   const pendingEvents = new Map<string, GeofenceEvent>();
   const deletedIds = new Set<string>();
 
@@ -38,7 +39,8 @@ export function createGeofenceEventStore() {
     for (const {uuid, geofence} of records) {
       const isPending = geofence ? addEvent(geofence) : false;
       if (!isPending) {
-        await BackgroundGeolocation.destroyLocation(uuid);
+        // A record that cannot be destroyed must not block the events after it.
+        await BackgroundGeolocation.destroyLocation(uuid).catch(recordError);
       }
     }
   }

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {
   check,
   checkLocationAccuracy,
@@ -10,7 +10,7 @@ import {
   requestNotifications,
   type PermissionStatus as NativeStatus,
 } from 'react-native-permissions';
-import type {PermissionStatus} from '../../domain/types';
+import type {PermissionName, PermissionStatus} from '../../domain/types';
 import type {Permissions} from '../location';
 import type {LocationAccess} from './backgroundGeolocation';
 
@@ -46,7 +46,35 @@ function toAlwaysStatus(
 }
 
 export function createPermissions(locationAccess: LocationAccess): Permissions {
-  const location = Platform.OS === 'android' ? ANDROID_LOCATION : IOS_LOCATION;
+  const isAndroid = Platform.OS === 'android';
+  const location = isAndroid ? ANDROID_LOCATION : IOS_LOCATION;
+  const lastAnswers = new Map<PermissionName, PermissionStatus>();
+
+  /** Android reports `blocked` only for a request; a later check says `denied`. */
+  function applyLastAnswer(
+    name: PermissionName,
+    status: PermissionStatus,
+  ): PermissionStatus {
+    const isBlocked =
+      isAndroid && status === 'denied' && lastAnswers.get(name) === 'blocked';
+    return isBlocked ? 'blocked' : status;
+  }
+
+  async function showPrompt(name: PermissionName): Promise<PermissionStatus> {
+    if (name === 'notifications') {
+      const {status} = await requestNotifications(['alert', 'sound']);
+      return mergeStatuses([status]);
+    }
+    // "Always" must follow "while using": asked first, iOS reports a
+    // provisional grant and Android refuses.
+    const whileUsingStatus = mergeStatuses(
+      Object.values(await requestMultiple(location.whileUsing)),
+    );
+    if (name === 'locationWhileUsing' || whileUsingStatus !== 'granted') {
+      return whileUsingStatus;
+    }
+    return toAlwaysStatus(await request(location.always), whileUsingStatus);
+  }
 
   return {
     async checkPermissions() {
@@ -59,9 +87,18 @@ export function createPermissions(locationAccess: LocationAccess): Permissions {
         ]);
       const locationWhileUsing = mergeStatuses(whileUsing);
       return {
-        locationWhileUsing,
-        locationAlways: toAlwaysStatus(always, locationWhileUsing),
-        notifications: mergeStatuses([notifications.status]),
+        locationWhileUsing: applyLastAnswer(
+          'locationWhileUsing',
+          locationWhileUsing,
+        ),
+        locationAlways: applyLastAnswer(
+          'locationAlways',
+          toAlwaysStatus(always, locationWhileUsing),
+        ),
+        notifications: applyLastAnswer(
+          'notifications',
+          mergeStatuses([notifications.status]),
+        ),
         // checkLocationAccuracy rejects without a location permission.
         isLocationPrecise:
           locationWhileUsing === 'granted' && (await location.isPrecise()),
@@ -70,22 +107,17 @@ export function createPermissions(locationAccess: LocationAccess): Permissions {
     },
 
     async requestPermission(name) {
-      if (name === 'notifications') {
-        const {status} = await requestNotifications(['alert', 'sound']);
-        return mergeStatuses([status]);
-      }
-      // "Always" must follow "while using": asked first, iOS reports a
-      // provisional grant and Android refuses.
-      const whileUsingStatus = mergeStatuses(
-        Object.values(await requestMultiple(location.whileUsing)),
-      );
-      if (name === 'locationWhileUsing' || whileUsingStatus !== 'granted') {
-        return whileUsingStatus;
-      }
-      return toAlwaysStatus(await request(location.always), whileUsingStatus);
+      const status = await showPrompt(name);
+      lastAnswers.set(name, status);
+      return status;
     },
 
     onLocationAccessChange: locationAccess.onChange,
-    openSettings: () => openSettings('application'),
+
+    // iOS has no public link to the location services page.
+    openSettings: page =>
+      isAndroid && page === 'locationServices'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : openSettings('application'),
   };
 }

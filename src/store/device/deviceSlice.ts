@@ -5,11 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {TimeFormat} from '../../domain/format';
 import {getLocalDate} from '../../domain/rules';
-import type {
-  PermissionName,
-  PermissionState,
-  Weekday,
-} from '../../domain/types';
+import type {PermissionState, Weekday} from '../../domain/types';
 
 type LoadStatus = 'loading' | 'ready' | 'failed';
 
@@ -44,12 +40,6 @@ const initialState: DeviceState = {
   },
 };
 
-const PERMISSION_NAMES: PermissionName[] = [
-  'locationWhileUsing',
-  'locationAlways',
-  'notifications',
-];
-
 export const deviceSlice = createSlice({
   name: 'device',
   initialState,
@@ -60,21 +50,8 @@ export const deviceSlice = createSlice({
     deviceSettingsRead(state, {payload}: PayloadAction<DeviceSettings>) {
       Object.assign(state, payload);
     },
-    permissionsChecked(
-      {permissions},
-      {payload}: PayloadAction<PermissionState>,
-    ) {
-      permissions.isLocationPrecise = payload.isLocationPrecise;
-      permissions.isLocationServiceEnabled = payload.isLocationServiceEnabled;
-      for (const name of PERMISSION_NAMES) {
-        // Android reports `blocked` only for a request; a later check says `denied`.
-        if (permissions[name] !== 'blocked' || payload[name] === 'granted') {
-          permissions[name] = payload[name];
-        }
-      }
-    },
-    permissionBlocked({permissions}, {payload}: PayloadAction<PermissionName>) {
-      permissions[payload] = 'blocked';
+    permissionsChecked(state, {payload}: PayloadAction<PermissionState>) {
+      Object.assign(state.permissions, payload);
     },
   },
   selectors: {
@@ -88,12 +65,8 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const {
-  loadStatusChanged,
-  deviceSettingsRead,
-  permissionsChecked,
-  permissionBlocked,
-} = deviceSlice.actions;
+export const {loadStatusChanged, deviceSettingsRead, permissionsChecked} =
+  deviceSlice.actions;
 
 export const {
   selectLoadStatus,

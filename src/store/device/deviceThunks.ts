@@ -7,7 +7,6 @@ import {reportError} from '../errorReporting';
 import type {AppThunk} from '../types';
 import {
   deviceSettingsRead,
-  permissionBlocked,
   permissionsChecked,
   selectPermissions,
 } from './deviceSlice';
@@ -37,13 +36,10 @@ export const requestPermission =
   (name: PermissionName): AppThunk<Promise<PermissionStatus>> =>
   async (dispatch, getState, {permissions}) => {
     if (selectPermissions(getState())[name] === 'blocked') {
-      await permissions.openSettings();
+      await permissions.openSettings('app');
       return 'blocked';
     }
     const status = await permissions.requestPermission(name);
-    if (status === 'blocked') {
-      dispatch(permissionBlocked(name));
-    }
     await dispatch(refreshPermissions());
     return status;
   };

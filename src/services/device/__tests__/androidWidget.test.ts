@@ -108,5 +108,5 @@ test('schedules one wake-up for the first status that expires', async () => {
   await widget.publishSnapshot(createSnapshot(TWO_AT_GYM));
   await widget.publishSnapshot(createSnapshot(TWO_AT_GYM));
 
-  expect(scheduleWakeUp.mock.calls).toEqual([[5 * 60 * 60 * 1000]]);
+  expect(scheduleWakeUp.mock.calls).toEqual([['widget', 5 * 60 * 60 * 1000]]);
 });

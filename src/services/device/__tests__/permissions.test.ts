@@ -1,5 +1,5 @@
 import './mockNativeLibraries';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import * as library from 'react-native-permissions';
 import {createPermissions} from '../permissions';
 
@@ -71,4 +71,34 @@ test.each([
   const adapter = createAdapter(os, statuses);
 
   expect(await adapter.requestPermission('locationAlways')).toBe('blocked');
+});
+
+test.each([
+  ['android', 'blocked'],
+  ['ios', 'denied'],
+])(
+  'on %s a check that says denied after a blocked request gives %s',
+  async (platform, expected) => {
+    const statuses = {
+      ACCESS_FINE_LOCATION: 'blocked',
+      ACCESS_COARSE_LOCATION: 'blocked',
+      LOCATION_WHEN_IN_USE: 'blocked',
+    };
+    const adapter = createAdapter(platform, statuses);
+    await adapter.requestPermission('locationWhileUsing');
+
+    library.check.mockResolvedValue('denied');
+
+    expect((await adapter.checkPermissions()).locationWhileUsing).toBe(
+      expected,
+    );
+  },
+);
+
+test('opens the location services page on Android', async () => {
+  await createAdapter('android', {}).openSettings('locationServices');
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith(
+    'android.settings.LOCATION_SOURCE_SETTINGS',
+  );
 });

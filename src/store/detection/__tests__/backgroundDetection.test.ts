@@ -168,6 +168,17 @@ describe('positions', () => {
     expect(phone.select(selectVisits)).toEqual([]);
   });
 
+  test('one outside restarts the dwell and requests a wake-up for its end', async () => {
+    await phone.location.enterGym();
+    phone.location.setCoordinate(CAR_PARK_POSITION);
+
+    await phone.advanceClock(3);
+
+    expect(phone.backgroundFetch.wakeUps).toEqual([
+      {reason: 'dwell', delayMs: 180000},
+    ]);
+  });
+
   test('none is written to the app’s storage', async () => {
     const setMany = jest.spyOn(phone.storage, 'setMany');
     await phone.location.moveTo({...GYM_POSITION, lat: 53.543712});

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {spacing} from '../theme';
 
 /** Holds a screen's buttons at the bottom of its scroll view. */
 const FormFooter = ({children}: PropsWithChildren) => (

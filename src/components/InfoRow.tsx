@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import type {IconName} from '../Icon';
-import IconBadge from '../IconBadge';
-import RowContent from '../RowContent';
+import type {IconName} from './Icon';
+import IconBadge from './IconBadge';
+import RowContent from './RowContent';
 
 interface InfoRowProps {
   icon: IconName;

@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppNavigation} from './useAppNavigation';
 
 /** While `hasChanges`, blocks any navigation that would remove the screen until `leaveScreen` is called. */
 export function useLeaveGuard(hasChanges: boolean) {
