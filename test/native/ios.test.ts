@@ -112,6 +112,11 @@ test.each([
   expect(JSON.stringify(appInfo[key])).toContain('gym');
 });
 
+// App Store Connect requires the text for each linked API, even if it is never called.
+test('the photo library, which react-native-share links, has a usage text', () => {
+  expect(appInfo.NSPhotoLibraryUsageDescription).toContain('photos');
+});
+
 test('each image that an asset catalog names exists', () => {
   const namedPaths = listNativeFiles(/Contents\.json$/).flatMap(path =>
     (JSON.parse(readText(path)).images ?? []).map(
