@@ -22,7 +22,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
   );
 }
 
-/** An answer that is not the API's own, such as a Wi-Fi login page, is a network failure. */
+/** A response that is not the API's own, such as a Wi-Fi login page, is a network failure. */
 function findError({
   status,
   data,
@@ -54,7 +54,7 @@ export function createHttpClient(baseURL: string) {
         throw new RequestError('network_unavailable');
       });
 
-    // The answer to one user's request must never reach the next user's state.
+    // The response to one user's request must never reach the next user's state.
     if (token !== currentToken) {
       throw new RequestError('session_changed');
     }

@@ -1,6 +1,6 @@
 import type {Gym, PermissionName, PermissionState} from './types';
 
-export type LocationProblem =
+type LocationProblem =
   | 'locationServiceOff'
   | 'locationDenied'
   | 'alwaysDenied'

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<T> {
+interface Emitter<T> {
   subscribe(listener: (value: T) => unknown): Unsubscribe;
   /** Calls each listener synchronously and resolves when all have finished. */
   emit(value: T): Promise<void>;

@@ -13,7 +13,7 @@ export interface TimeFormat {
   uses24HourClock: boolean;
 }
 
-export function padTwoDigits(value: number): string {
+function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 

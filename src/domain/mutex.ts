@@ -1,4 +1,4 @@
-export type Mutex = <T>(task: () => Promise<T>) => Promise<T>;
+type Mutex = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that runs its tasks one at a time, in call order. */
 export function createMutex(): Mutex {
@@ -10,7 +10,7 @@ export function createMutex(): Mutex {
   };
 }
 
-export type Coalescer = (task: () => Promise<void>) => Promise<void>;
+type Coalescer = (task: () => Promise<void>) => Promise<void>;
 
 /**
  * Returns a mutex for one idempotent task. Calls that arrive while a run is

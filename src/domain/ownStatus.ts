@@ -1,5 +1,6 @@
 import type {RunningDwell} from './detection/presences';
 import {findOpenVisit} from './detection/visitTransitions';
+import {sumMinutes} from './statistics';
 import type {Visit} from './types';
 
 /** What the user's own status card shows. */
@@ -9,10 +10,6 @@ export type OwnStatus =
   | {kind: 'visited'; visit: Visit; visitCount: number; totalMinutes: number}
   | {kind: 'tooShort'; visit: Visit}
   | {kind: 'notYet'};
-
-export function sumMinutes(visits: readonly Visit[]): number {
-  return visits.reduce((total, visit) => total + (visit.minutes ?? 0), 0);
-}
 
 /** `visits` are oldest first; `visit` in the result is the latest of its kind. */
 export function getOwnStatus(

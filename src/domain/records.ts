@@ -46,7 +46,7 @@ export function findNewerRecords<T extends {id: string; updatedAt: string}>(
 }
 
 /** Orders by code unit, which is chronological for ISO dates and timestamps. */
-export function compareStrings(a: string, b: string): number {
+function compareStrings(a: string, b: string): number {
   if (a === b) {
     return 0;
   }

@@ -2,7 +2,7 @@ import type {ErrorCode} from './types';
 
 export type RequestErrorCode =
   | ErrorCode
-  /** No answer came from the API: offline, a timeout, or a page from a proxy or Wi-Fi login. */
+  /** No response came from the API: offline, a timeout, or a page from a proxy or Wi-Fi login. */
   | 'network_unavailable'
   /** The user signed out or changed while the request was in flight. */
   | 'session_changed';

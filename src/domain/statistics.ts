@@ -4,12 +4,11 @@ import {
   isInRange,
   type DateRange,
 } from './calendar';
-import {sumMinutes} from './ownStatus';
 import {addLocalDays, getElapsedMinutes, MIN_VISIT_MINUTES} from './rules';
 import type {Visit, Weekday} from './types';
 import {DAYS_PER_WEEK, listRecentWeeks} from './weeks';
 
-export const CHART_WEEK_COUNT = 12;
+const CHART_WEEK_COUNT = 12;
 
 export interface PeriodTotals extends DateRange {
   visitCount: number;
@@ -24,7 +23,7 @@ export interface WeeklyMinutes {
   averagedWeekCount: number;
 }
 
-export interface TimeStatistics {
+interface TimeStatistics {
   visitCount: number;
   totalMinutes: number;
   averageVisitMinutes: number;
@@ -40,6 +39,10 @@ export function getVisitMinutes(visit: Visit, now: Date): number {
 
 export function isCountedVisit(visit: Visit, now: Date): boolean {
   return getVisitMinutes(visit, now) >= MIN_VISIT_MINUTES;
+}
+
+export function sumMinutes(visits: readonly Visit[]): number {
+  return visits.reduce((total, visit) => total + (visit.minutes ?? 0), 0);
 }
 
 function calculateAverage(total: number, count: number): number {

@@ -1,6 +1,6 @@
 import {DAY_MS} from './rules';
 
-export interface Streaks {
+interface Streaks {
   currentStreakDays: number;
   longestStreakDays: number;
 }

@@ -10,7 +10,7 @@ export interface WidgetFriend extends Omit<
 
 /** Everything that a widget stores. A signed-out phone has no snapshot. */
 export interface WidgetSnapshot {
-  /** When `friends` was last confirmed by the server; null before the first answer. */
+  /** When `friends` was last confirmed by the server; null before the first response. */
   updatedAt: string | null;
   isOffline: boolean;
   initialsOnly: boolean;

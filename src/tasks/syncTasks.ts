@@ -22,7 +22,7 @@ export function registerSyncTasks(
     isOnline ? runTask(syncWithServer()) : dispatch(offlineChanged(true)),
   );
 
-  // Covers a sign-in, and a server that answers again although the network never changed.
+  // Covers a sign-in, and a server that responds again although the network never changed.
   observeState(
     state => selectIsSignedIn(state) && !selectIsOffline(state),
     async (canSync, couldSync) => {

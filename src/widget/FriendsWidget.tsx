@@ -1,7 +1,7 @@
 import {FlexWidget} from 'react-native-android-widget';
 import {TODAY_URL} from '../domain/deepLinks';
 import {radii, type Palette} from '../theme';
-import {type WidgetContent, type WidgetSize} from './widgetContent';
+import type {WidgetContent, WidgetSize} from './widgetContent';
 import WidgetFriendList from './WidgetFriendList';
 import WidgetMessage from './WidgetMessage';
 

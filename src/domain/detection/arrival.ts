@@ -30,7 +30,7 @@ function linkPresence(
   );
 }
 
-function isSameStay(visit: Visit, {presence, start}: Arrival): boolean {
+function isSameVisit(visit: Visit, {presence, start}: Arrival): boolean {
   const elapsedMs = start.getTime() - Date.parse(visit.start);
   const isFromOtherPhone =
     visit.id !== presence.visitId &&
@@ -49,7 +49,7 @@ export function confirmArrival(
   const {gymId} = presence;
   const current = findOpenVisit(model.visits);
 
-  if (current && isSameStay(current, arrival)) {
+  if (current && isSameVisit(current, arrival)) {
     const joined =
       current.gymId === null
         ? updateVisit(model, current, {gymId}, context)

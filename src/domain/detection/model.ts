@@ -8,7 +8,7 @@ export const REPEATED_ENTRY_WINDOW_MS = 3 * HOUR_MS;
 /** An upper bound on the distance by which the system enlarges a gym's region. */
 export const REGION_MARGIN_M = 500;
 
-export interface Dwell {
+interface Dwell {
   startedAt: string;
   restartCount: number;
 }

@@ -41,12 +41,18 @@ export function updateVisit(
 }
 
 /** Moves `start` past each stored visit that an open visit would overlap. */
-function findFreeStart(id: string, start: string, visits: Visit[]): string {
+function findNonOverlappingStart(
+  id: string,
+  start: string,
+  visits: Visit[],
+): string {
   const overlappingEnd = findOverlappingVisit(
     {id, start, end: null},
     visits,
   )?.end;
-  return overlappingEnd ? findFreeStart(id, overlappingEnd, visits) : start;
+  return overlappingEnd
+    ? findNonOverlappingStart(id, overlappingEnd, visits)
+    : start;
 }
 
 /** Adds an open visit. `model` must not have one. */
@@ -55,7 +61,7 @@ export function openVisit(
   fields: Pick<Visit, 'id' | 'gymId' | 'source' | 'start'>,
   {now, timeZone, userId}: DetectionContext,
 ): DetectionModel {
-  const start = findFreeStart(fields.id, fields.start, model.visits);
+  const start = findNonOverlappingStart(fields.id, fields.start, model.visits);
   const visit: Visit = {
     ...fields,
     userId,

@@ -48,15 +48,17 @@ function toAlwaysStatus(
 export function createPermissions(locationAccess: LocationAccess): Permissions {
   const isAndroid = Platform.OS === 'android';
   const location = isAndroid ? ANDROID_LOCATION : IOS_LOCATION;
-  const lastAnswers = new Map<PermissionName, PermissionStatus>();
+  const lastRequestResults = new Map<PermissionName, PermissionStatus>();
 
   /** Android reports `blocked` only for a request; a later check says `denied`. */
-  function applyLastAnswer(
+  function applyLastRequestResult(
     name: PermissionName,
     status: PermissionStatus,
   ): PermissionStatus {
     const isBlocked =
-      isAndroid && status === 'denied' && lastAnswers.get(name) === 'blocked';
+      isAndroid &&
+      status === 'denied' &&
+      lastRequestResults.get(name) === 'blocked';
     return isBlocked ? 'blocked' : status;
   }
 
@@ -87,15 +89,15 @@ export function createPermissions(locationAccess: LocationAccess): Permissions {
         ]);
       const locationWhileUsing = mergeStatuses(whileUsing);
       return {
-        locationWhileUsing: applyLastAnswer(
+        locationWhileUsing: applyLastRequestResult(
           'locationWhileUsing',
           locationWhileUsing,
         ),
-        locationAlways: applyLastAnswer(
+        locationAlways: applyLastRequestResult(
           'locationAlways',
           toAlwaysStatus(always, locationWhileUsing),
         ),
-        notifications: applyLastAnswer(
+        notifications: applyLastRequestResult(
           'notifications',
           mergeStatuses([notifications.status]),
         ),
@@ -108,7 +110,7 @@ export function createPermissions(locationAccess: LocationAccess): Permissions {
 
     async requestPermission(name) {
       const status = await showPrompt(name);
-      lastAnswers.set(name, status);
+      lastRequestResults.set(name, status);
       return status;
     },
 

@@ -11,7 +11,7 @@ import {selectNowMs} from '../device/deviceSlice';
 
 interface FriendStatusesState {
   items: FriendStatus[];
-  /** The last time at which `items` was known to be current; null before the first answer. */
+  /** The last time at which `items` was known to be current; null before the first response. */
   updatedAt: string | null;
 }
 

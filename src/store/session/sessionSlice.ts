@@ -3,7 +3,7 @@ import type {DeletionOutcome} from '../../domain/accountDeletion';
 import {DEFAULT_WEEKLY_GOAL_DAYS} from '../../domain/rules';
 import type {User} from '../../domain/types';
 
-export type OnboardingStep = 'profile' | 'gym' | 'permissions' | 'passkey';
+type OnboardingStep = 'profile' | 'gym' | 'permissions' | 'passkey';
 
 interface SessionState {
   /** The owner of all stored data. Stays set when only the token has expired. */

@@ -12,7 +12,7 @@ export const connectionSlice = createSlice({
     },
   },
   selectors: {
-    /** True while the phone has no network or the server does not answer. */
+    /** True while the phone has no network or the server does not respond. */
     selectIsOffline: state => state.isOffline,
     selectIsLiveConnected: state => state.isLiveConnected,
   },

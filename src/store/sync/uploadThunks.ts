@@ -21,9 +21,7 @@ import {
   applyStoredVisit,
 } from './uploadResults';
 
-export {enqueueWrite} from './queueThunks';
-
-/** Sends `op` and resolves to the thunk that applies the server's answer, if it has one. */
+/** Sends `op` and resolves to the thunk that applies the server's response, if it has one. */
 async function sendPendingOp(
   api: ApiClient,
   op: PendingOp,
@@ -46,12 +44,15 @@ async function sendPendingOp(
 }
 
 const finishPendingOp =
-  (op: PendingOp, applyAnswer: AppThunk<void> | null): AppThunk<void> =>
+  (op: PendingOp, applyResponse: AppThunk<void> | null): AppThunk<void> =>
   (dispatch, getState) => {
     dispatch(pendingOpRemoved(op.id));
-    // A later write to the same record outdates this answer.
-    if (applyAnswer && !selectPendingRecordIds(getState()).has(op.payload.id)) {
-      dispatch(applyAnswer);
+    // A later write to the same record outdates this response.
+    if (
+      applyResponse &&
+      !selectPendingRecordIds(getState()).has(op.payload.id)
+    ) {
+      dispatch(applyResponse);
     }
   };
 

@@ -4,7 +4,8 @@ import {deriveVisitOutcome} from '../../domain/rules';
 import type {Visit} from '../../domain/types';
 import {estimateResolved} from '../detection/detectionSlice';
 import {requireUserId} from '../session/sessionSlice';
-import {enqueueWrite, saveAndUpload} from '../sync/uploadThunks';
+import {enqueueWrite} from '../sync/queueThunks';
+import {saveAndUpload} from '../sync/uploadThunks';
 import type {AppThunk} from '../types';
 import {selectVisitById, visitsChanged} from './visitsSlice';
 

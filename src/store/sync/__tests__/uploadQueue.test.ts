@@ -148,7 +148,7 @@ describe('order', () => {
 });
 
 describe('a refused visit', () => {
-  test('stays uncounted with its reason, and the queue continues', async () => {
+  test('does not block the next write', async () => {
     await sam.addVisit(parseTimeOfDay('07:00'), parseTimeOfDay('08:00'));
 
     await phone.dispatch(saveVisit(createVisitFields('07:30', '08:15')));
@@ -158,7 +158,14 @@ describe('a refused visit', () => {
       {minutes: 60},
       {minutes: 30},
     ]);
-    expect(phone.select(selectAllVisits)[1]).toMatchObject({
+  });
+
+  test('stays on the phone with its reason', async () => {
+    await sam.addVisit(parseTimeOfDay('07:00'), parseTimeOfDay('08:00'));
+
+    await saveAndSync(saveVisit(createVisitFields('07:30', '08:15')));
+
+    expect(phone.select(selectAllVisits).at(-1)).toMatchObject({
       minutes: 45,
       refusal: {code: 'visit_overlap'},
     });
