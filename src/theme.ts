@@ -83,14 +83,6 @@ export const avatarColors = [
   '#2F6F4F',
 ] as const;
 
-/** The logo looks the same in both themes. */
-export const logoColors = {
-  backgroundStart: lightPalette.primary,
-  backgroundEnd: lightPalette.accent,
-  plates: lightPalette.gradientEnd,
-  check: lightPalette.onPrimary,
-};
-
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 
 export const radii = {
