@@ -1,7 +1,7 @@
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {StatusBar, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {PaperProvider, Portal} from 'react-native-paper';
+import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -9,6 +9,7 @@ import {
 import {Provider as StoreProvider} from 'react-redux';
 import {ReducedMotionProvider} from './contexts/ReducedMotionContext';
 import {ServicesContext} from './contexts/ServicesContext';
+import {SheetProvider} from './contexts/SheetContext';
 import {SnackbarProvider} from './contexts/SnackbarContext';
 import AppContent from './navigation/AppContent';
 import RecoveryScreen from './screens/RecoveryScreen';
@@ -44,10 +45,10 @@ const App = ({services, store}: AppProps) => {
                 onError={error => services.crashReporter.recordError(error)}>
                 <ReducedMotionProvider>
                   <SnackbarProvider>
-                    {/* Sheets render in this host, under the snackbar. */}
-                    <Portal.Host>
+                    {/* This order draws the snackbar above the sheets. */}
+                    <SheetProvider>
                       <AppContent />
-                    </Portal.Host>
+                    </SheetProvider>
                   </SnackbarProvider>
                 </ReducedMotionProvider>
               </ErrorBoundary>

@@ -2,7 +2,7 @@ import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useAppTheme} from '../theme';
 
-export interface AppTextInputProps extends TextInputProps {
+interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

@@ -2,6 +2,8 @@ import {useEffect, type PropsWithChildren} from 'react';
 import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSheetRegistration} from '../contexts/SheetContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radii, spacing, useAppTheme} from '../theme';
 import AppText from './AppText';
 
@@ -15,6 +17,8 @@ interface BottomSheetProps extends PropsWithChildren {
 const BottomSheet = ({title, onDismiss, children}: BottomSheetProps) => {
   const {colors} = useAppTheme();
   const {bottom} = useSafeAreaInsets();
+  useSheetRegistration();
+  useAnnouncement(title);
 
   // An open keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);

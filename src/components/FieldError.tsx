@@ -1,15 +1,11 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 
 /** Renders nothing without a `message`. */
 const FieldError = ({message}: {message: string | undefined}) => {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {sizes, spacing, type ColorName} from '../theme';
 import AppText from './AppText';
 
-export interface RowContentProps {
+interface RowContentProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;

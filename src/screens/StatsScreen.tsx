@@ -1,3 +1,6 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import ScreenContainer from '../components/ScreenContainer';
 import ScreenScrollView from '../components/ScreenScrollView';
 import SectionHeader from '../components/SectionHeader';
@@ -10,10 +13,12 @@ import ProgressCards from './stats/ProgressCards';
 const StatsScreen = () => {
   const hasLoadedHistory = useAppSelector(selectHasLoadedHistory);
   const {refreshControl} = useRefresh();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
 
   return (
     <ScreenContainer>
-      <ScreenScrollView refreshControl={refreshControl}>
+      <ScreenScrollView ref={scrollView} refreshControl={refreshControl}>
         <SectionHeader title="Your progress" variant="screenTitle" />
         {hasLoadedHistory ? <ProgressCards /> : <HistoryRestoreStatus />}
       </ScreenScrollView>

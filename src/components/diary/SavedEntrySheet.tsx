@@ -26,7 +26,8 @@ const SavedEntrySheet = ({
       </AppText>
       <ScrollView
         nestedScrollEnabled
-        style={[styles.entry, {borderColor: colors.outlineVariant}]}>
+        style={[styles.entry, {borderColor: colors.outlineVariant}]}
+        contentContainerStyle={styles.entryContent}>
         <DiaryEntryContent entry={entry} />
       </ScrollView>
       <ButtonRow
@@ -44,10 +45,10 @@ const SavedEntrySheet = ({
 const styles = StyleSheet.create({
   entry: {
     maxHeight: 240,
-    paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.card,
   },
+  entryContent: {paddingHorizontal: spacing.lg},
 });
 
 export default SavedEntrySheet;

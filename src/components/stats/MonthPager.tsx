@@ -76,7 +76,7 @@ const MonthPager = ({
           color="onSurface"
           onPress={() => changeMonth(-1)}
         />
-        <View aria-live="polite" style={styles.title}>
+        <View style={styles.title}>
           <AppText
             role="heading"
             variant="section"

@@ -1,13 +1,8 @@
 import {useEffect, useState} from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Easing,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Animated, Easing, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../contexts/ReducedMotionContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radii, spacing, useAppTheme} from '../../theme';
 import AppText from '../AppText';
 import IconBadge from '../IconBadge';
@@ -27,9 +22,7 @@ const CelebrationOverlay = ({title, message}: CelebrationOverlayProps) => {
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title} ${message}`);
 
   useEffect(() => {
     if (isMotionReduced) {

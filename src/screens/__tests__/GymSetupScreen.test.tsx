@@ -135,6 +135,25 @@ describe('position', () => {
   });
 });
 
+describe('the auto-record banner', () => {
+  test('appears when "always" was refused', async () => {
+    await phone.permissions.setState({locationAlways: 'blocked'});
+
+    await openForm();
+
+    expect(await screen.findByText('Auto-record is off')).toBeOnTheScreen();
+  });
+
+  test('is absent before "always" is requested', async () => {
+    await phone.permissions.setState({locationAlways: 'denied'});
+
+    await openForm();
+
+    await screen.findByText(MAP_HINT);
+    expect(screen.queryByText('Auto-record is off')).not.toBeOnTheScreen();
+  });
+});
+
 describe('without a map', () => {
   beforeEach(() => {
     phone.views.GymMap = null;

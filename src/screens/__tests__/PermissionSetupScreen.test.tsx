@@ -67,6 +67,18 @@ test('links blocked notifications to the system settings', async () => {
   expect(phone.permissions.requests).toEqual(['notifications', 'settings']);
 });
 
+test('opens the app’s settings page for notifications while location services are off', async () => {
+  const openSettings = jest.spyOn(phone.permissions, 'openSettings');
+  await phone.permissions.setState({
+    isLocationServiceEnabled: false,
+    notifications: 'blocked',
+  });
+
+  await pressButton('Settings for notifications');
+
+  expect(openSettings).toHaveBeenCalledWith('app');
+});
+
 test('leads to Today on a phone without passkeys', async () => {
   await pressButton('Not now');
 

@@ -239,6 +239,15 @@ describe('support', () => {
   });
 });
 
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await openSettings();
+
+  await pressButton('Delete account');
+
+  await screen.findByText('Delete your account?');
+  expect(screen.queryByRole('button', {name: 'Passkeys'})).toBeNull();
+});
+
 describe('sign-out', () => {
   test('returns to Welcome after confirmation', async () => {
     await openSettings();

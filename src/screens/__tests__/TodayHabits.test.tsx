@@ -129,8 +129,8 @@ describe('a visit closed by the 6-hour cap', () => {
     await enterTime('End', '13:45');
     await pressButton('Save');
 
+    expect(await screen.findByText('Gym · 12:30 – 13:45')).toBeOnTheScreen();
     await waitForRemoval(QUESTION);
-    expect(screen.getByText('Gym · 12:30 – 13:45')).toBeOnTheScreen();
   });
 
   test('keeps its end when confirmed', async () => {
@@ -144,7 +144,7 @@ describe('a visit closed by the 6-hour cap', () => {
     await pressButton('Delete visit');
     await pressButton('Delete');
 
+    expect(await screen.findByText('Not yet today')).toBeOnTheScreen();
     await waitForRemoval(QUESTION);
-    expect(screen.getByText('Not yet today')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import SignInButton from '../../components/account/SignInButton';
 import FieldError from '../../components/FieldError';
 import FormTextField from '../../components/FormTextField';
@@ -28,6 +29,8 @@ const SignInForm = ({defaultEmail, onCodeSent}: SignInFormProps) => {
     () => {
       passkey.clearError();
       return handleSubmit(async ({email}) => {
+        // The next screen's KeyboardAvoidingView ignores a keyboard that is already open.
+        Keyboard.dismiss();
         await dispatch(sendSignInCode(email));
         onCodeSent(email);
       })();

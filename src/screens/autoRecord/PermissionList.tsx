@@ -24,6 +24,7 @@ const PermissionList = ({names}: {names: PermissionName[]}) => {
           icon="crosshairs-off"
           title="Location services"
           instruction={LOCATION_SERVICES_INSTRUCTION}
+          page="locationServices"
         />
       )}
       {names.map(name => (

@@ -1,5 +1,5 @@
 import Banner from '../../components/Banner';
-import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
+import {useOpenSettings} from '../../hooks/useOpenSettings';
 import {PROBLEM_MESSAGES} from './autoRecordMessages';
 
 interface ProblemBannerProps {
@@ -9,7 +9,9 @@ interface ProblemBannerProps {
 }
 
 const ProblemBanner = ({problem, action}: ProblemBannerProps) => {
-  const openSettings = useOpenLocationSettings();
+  const openSettings = useOpenSettings(
+    problem === 'locationServiceOff' ? 'locationServices' : 'app',
+  );
   return (
     <Banner
       icon="map-marker-off"

@@ -3,12 +3,13 @@ import type {IconName} from '../../components/Icon';
 import IconBadge from '../../components/IconBadge';
 import RowContent from '../../components/RowContent';
 import {useIsCompact} from '../../hooks/useIsCompact';
-import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
+import {useOpenSettings, type SettingsPage} from '../../hooks/useOpenSettings';
 
 interface SystemSettingRowProps {
   icon: IconName;
   title: string;
   instruction: string;
+  page?: SettingsPage;
 }
 
 /** Something that is off and that only the system settings can turn on. */
@@ -16,9 +17,10 @@ const SystemSettingRow = ({
   icon,
   title,
   instruction,
+  page = 'app',
 }: SystemSettingRowProps) => {
   const isCompact = useIsCompact();
-  const openSettings = useOpenLocationSettings();
+  const openSettings = useOpenSettings(page);
   return (
     <RowContent
       title={title}

@@ -4,7 +4,7 @@ import ActionRow from '../../components/ActionRow';
 import RowGroup from '../../components/RowGroup';
 import {DWELL_MS} from '../../domain/detection/model';
 import {MIN_VISIT_MINUTES, MINUTE_MS} from '../../domain/rules';
-import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
+import {useOpenSettings} from '../../hooks/useOpenSettings';
 
 const BACKGROUND_TIP =
   Platform.OS === 'android'
@@ -12,7 +12,7 @@ const BACKGROUND_TIP =
     : 'In Settings, keep Background App Refresh on.';
 
 const TroubleshootingTips = () => {
-  const openSettings = useOpenLocationSettings();
+  const openSettings = useOpenSettings('app');
   return (
     <RowGroup>
       <InfoRow

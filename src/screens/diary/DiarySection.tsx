@@ -51,6 +51,7 @@ const DiarySection = ({localDate}: {localDate: string}) => {
           {pendingRecordIds.has(entry.id) && (
             <View style={styles.uploadStatus}>
               <StatusChip
+                tone="warning"
                 icon="cloud-upload-outline"
                 label="Not uploaded yet"
               />

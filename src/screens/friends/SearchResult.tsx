@@ -1,5 +1,3 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import ActionRow from '../../components/ActionRow';
 import FieldError from '../../components/FieldError';
 import IconBadge from '../../components/IconBadge';
@@ -7,6 +5,7 @@ import IconButton from '../../components/IconButton';
 import RowContent from '../../components/RowContent';
 import RowGroup from '../../components/RowGroup';
 import {MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH} from '../../domain/rules';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import FoundProfile from './FoundProfile';
 import type {PersonSheetState} from './PersonSheet';
 import type {SearchState} from './useHandleSearch';
@@ -19,7 +18,7 @@ interface SearchResultProps {
   onOpenSheet(sheet: PersonSheetState): void;
 }
 
-function describeOutcome(search: SearchState): string | null {
+function describeOutcome(search: SearchState): string | undefined {
   switch (search.status) {
     case 'found':
       return `Found ${search.profile.displayName}`;
@@ -28,17 +27,12 @@ function describeOutcome(search: SearchState): string | null {
     case 'failed':
       return search.message;
     default:
-      return null;
+      return undefined;
   }
 }
 
 const SearchResult = ({search, onSubmit, onOpenSheet}: SearchResultProps) => {
-  const outcome = describeOutcome(search);
-  useEffect(() => {
-    if (outcome !== null) {
-      AccessibilityInfo.announceForAccessibility(outcome);
-    }
-  }, [outcome]);
+  useAnnouncement(describeOutcome(search));
 
   switch (search.status) {
     case 'idle':

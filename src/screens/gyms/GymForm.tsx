@@ -22,6 +22,7 @@ import type {GymInput} from '../../domain/types';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {saveGym} from '../../store/gyms/gymThunks';
+import AlwaysRefusedBanner from './AlwaysRefusedBanner';
 import CurrentPositionPicker from './CurrentPositionPicker';
 import MapPinPicker from './MapPinPicker';
 import {useDevicePosition} from './useDevicePosition';
@@ -100,6 +101,7 @@ const GymForm = ({form, gymId, onSaved, children}: GymFormProps) => {
           <Button label="Save gym" onPress={submitForm} isBusy={isSaving} />
         </>
       }>
+      <AlwaysRefusedBanner />
       <FormTextField
         control={form.control}
         name="name"

@@ -1,7 +1,7 @@
 import MapPlaceholder from '../../components/gyms/MapPlaceholder';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useOpenLocationSettings} from '../../hooks/useOpenLocationSettings';
+import {useOpenSettings} from '../../hooks/useOpenSettings';
 import {selectPermissions} from '../../store/device/deviceSlice';
 import {requestPermission} from '../../store/device/deviceThunks';
 import type {DevicePosition} from './useDevicePosition';
@@ -11,7 +11,9 @@ const MissingPosition = ({device}: {device: DevicePosition}) => {
   const dispatch = useAppDispatch();
   const {isLocationServiceEnabled, locationWhileUsing} =
     useAppSelector(selectPermissions);
-  const openSettings = useOpenLocationSettings();
+  const openSettings = useOpenSettings(
+    isLocationServiceEnabled ? 'app' : 'locationServices',
+  );
   const [requestLocation, isRequesting] = useAsyncAction(() =>
     dispatch(requestPermission('locationWhileUsing')),
   );

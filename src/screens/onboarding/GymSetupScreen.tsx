@@ -1,7 +1,9 @@
+import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import ScreenContainer from '../../components/ScreenContainer';
 import ScreenHeader from '../../components/ScreenHeader';
+import {useAndroidBackButton} from '../../hooks/useAndroidBackButton';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {selectGyms} from '../../store/gyms/gymsSlice';
 import {onboardingStepChanged} from '../../store/session/sessionSlice';
@@ -15,12 +17,15 @@ const GymSetupScreen = () => {
   const gym = useAppSelector(selectGyms).at(0);
   const form = useGymForm(gym);
   const finishStep = () => dispatch(onboardingStepChanged('permissions'));
+  const returnToProfile = useCallback(
+    () => dispatch(onboardingStepChanged('profile')),
+    [dispatch],
+  );
+  useAndroidBackButton(returnToProfile);
 
   return (
     <ScreenContainer>
-      <ScreenHeader
-        title="Where do you train?"
-        onBack={() => dispatch(onboardingStepChanged('profile'))}>
+      <ScreenHeader title="Where do you train?" onBack={returnToProfile}>
         <Button
           label="Skip"
           variant="text"

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import FormScrollView from '../../components/account/FormScrollView';
+import FormScrollView from '../../components/FormScrollView';
 import HeroIcon from '../../components/account/HeroIcon';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';

@@ -1,5 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import FormScrollView from '../../components/account/FormScrollView';
+import FormScrollView from '../../components/FormScrollView';
 import WelcomeIllustration from '../../components/account/WelcomeIllustration';
 import AppText from '../../components/AppText';
 import Logo from '../../components/Logo';

@@ -1,16 +1,14 @@
 import ActionRow from '../../components/ActionRow';
-import Banner from '../../components/Banner';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import {useServices} from '../../contexts/ServicesContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {selectPermissions} from '../../store/device/deviceSlice';
-import {requestPermission} from '../../store/device/deviceThunks';
 import {selectShouldRunInstantAlerts} from '../../store/notifications/notificationSelectors';
 import {preferencesChanged} from '../../store/preferencesSlice';
 import {selectCurrentUser} from '../../store/session/sessionSlice';
+import NotificationsOffBanner from '../friends/NotificationsOffBanner';
 import UserSwitchRow from './UserSwitchRow';
 
 const MISSING_PERMISSION_SUBTITLE = 'Needs notification permission';
@@ -23,23 +21,10 @@ const FriendSettings = () => {
   const notifyMaster = useAppSelector(selectCurrentUser)?.notifyMaster;
   const hasInstantAlerts = useAppSelector(selectShouldRunInstantAlerts);
   const hasPermission = permission === 'granted';
-  const [requestNotifications] = useAsyncAction(() =>
-    dispatch(requestPermission('notifications')),
-  );
 
   return (
     <>
-      {!hasPermission && (
-        <Banner
-          icon="bell-off"
-          title="Notifications are off"
-          message="Your phone doesn’t let us tell you when a friend arrives."
-          action={{
-            label: permission === 'blocked' ? 'Settings' : 'Allow',
-            onPress: requestNotifications,
-          }}
-        />
-      )}
+      {!hasPermission && <NotificationsOffBanner />}
       <RowGroup>
         <UserSwitchRow
           field="notifyMaster"

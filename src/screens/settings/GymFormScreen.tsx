@@ -1,13 +1,13 @@
 import {useLayoutEffect} from 'react';
 import {useController} from 'react-hook-form';
-import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardChangesSheet from '../../components/DiscardChangesSheet';
 import ScreenContainer from '../../components/ScreenContainer';
 import ScreenHeader from '../../components/ScreenHeader';
 import SwitchRow from '../../components/SwitchRow';
 import {useAppSelector} from '../../hooks/useAppStore';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import type {AppScreenProps} from '../../navigation/types';
 import {selectGymById} from '../../store/gyms/gymsSlice';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import DeleteGymButton from '../gyms/DeleteGymButton';
 import GymForm from '../gyms/GymForm';
 import {useGymForm} from '../gyms/useGymForm';
@@ -43,14 +43,7 @@ const GymFormScreen = ({navigation, route}: AppScreenProps<'GymForm'>) => {
         />
       </GymForm>
       {isBlocked && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="They haven’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={leaveScreen}
-          onCancel={cancelLeaving}
-        />
+        <DiscardChangesSheet onDiscard={leaveScreen} onCancel={cancelLeaving} />
       )}
     </ScreenContainer>
   );

@@ -33,7 +33,7 @@ const PasskeysScreen = ({navigation}: AppScreenProps<'Passkeys'>) => {
         <SkeletonRows label="Loading passkeys" />
       ) : (
         <LoadError
-          title="Couldn’t load your passkeys"
+          title="Can’t load your passkeys"
           message={errorMessage}
           isRetrying={isLoading}
           onRetry={reloadItems}

@@ -1,14 +1,14 @@
-import FormScrollView from '../../components/account/FormScrollView';
+import FormScrollView from '../../components/FormScrollView';
 import HeroIcon from '../../components/account/HeroIcon';
 import AppText from '../../components/AppText';
-import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardChangesSheet from '../../components/DiscardChangesSheet';
 import ScreenContainer from '../../components/ScreenContainer';
 import ScreenHeader from '../../components/ScreenHeader';
 import {useSnackbar} from '../../contexts/SnackbarContext';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import type {AppScreenProps} from '../../navigation/types';
 import ProfileForm from '../account/ProfileForm';
 import {useProfileForm} from '../account/useProfileForm';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 
 const ProfileFormScreen = ({navigation}: AppScreenProps<'ProfileForm'>) => {
   const showSnackbar = useSnackbar();
@@ -31,14 +31,7 @@ const ProfileFormScreen = ({navigation}: AppScreenProps<'ProfileForm'>) => {
         <ProfileForm form={form} submitLabel="Save" />
       </FormScrollView>
       {isBlocked && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="Your name and handle will stay as they were."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={leaveScreen}
-          onCancel={cancelLeaving}
-        />
+        <DiscardChangesSheet onDiscard={leaveScreen} onCancel={cancelLeaving} />
       )}
     </ScreenContainer>
   );

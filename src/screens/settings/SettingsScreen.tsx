@@ -1,3 +1,6 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import RowGroup from '../../components/RowGroup';
@@ -22,13 +25,15 @@ import ProfileRow from './ProfileRow';
 const SettingsScreen = ({navigation}: TabScreenProps<'Settings'>) => {
   const {config} = useServices();
   const {refreshControl} = useRefresh();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   const gymCount = useAppSelector(selectGyms).length;
   const goalDays = useAppSelector(selectWeeklyGoalDays);
   const isOffline = useAppSelector(selectIsOffline);
 
   return (
     <ScreenContainer>
-      <ScreenScrollView refreshControl={refreshControl}>
+      <ScreenScrollView ref={scrollView} refreshControl={refreshControl}>
         <SectionHeader title="Settings" variant="screenTitle">
           {isOffline && (
             <StatusChip

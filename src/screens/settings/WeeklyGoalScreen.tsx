@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import FormFooter from '../../components/FormFooter';
-import WeeklyGoalStepper from '../../components/account/WeeklyGoalStepper';
+import WeeklyGoalStepper from '../../components/stats/WeeklyGoalStepper';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ScreenContainer from '../../components/ScreenContainer';

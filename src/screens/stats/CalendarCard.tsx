@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import MonthGrid from '../../components/stats/MonthGrid';
@@ -26,13 +26,20 @@ const CalendarCard = ({hasTotals}: {hasTotals: boolean}) => {
   const [monthOffset, setMonthOffset] = useState(0);
   const month = getMonthRange(addLocalMonths(today, monthOffset));
   const isCurrentMonth = monthOffset === 0;
+  const formatMonth = (offset: number) =>
+    formatLocalDate(addLocalMonths(today, offset), 'MMMM yyyy');
+
+  function showMonth(offset: number) {
+    setMonthOffset(offset);
+    AccessibilityInfo.announceForAccessibility(formatMonth(offset));
+  }
 
   return (
     <Card style={styles.card}>
       <MonthPager
-        title={formatLocalDate(month.firstDate, 'MMMM yyyy')}
+        title={formatMonth(monthOffset)}
         hasNextMonth={!isCurrentMonth}
-        onChangeMonth={step => setMonthOffset(monthOffset + step)}>
+        onChangeMonth={step => showMonth(monthOffset + step)}>
         <MonthGrid
           month={month}
           today={today}
@@ -54,7 +61,7 @@ const CalendarCard = ({hasTotals}: {hasTotals: boolean}) => {
           icon="calendar-today"
           variant="tonal"
           size="small"
-          onPress={() => setMonthOffset(0)}
+          onPress={() => showMonth(0)}
           style={styles.resetButton}
         />
       )}

@@ -1,6 +1,6 @@
 import {useRef, type PropsWithChildren} from 'react';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
-import ScreenScrollView from '../ScreenScrollView';
+import ScreenScrollView from './ScreenScrollView';
 
 /** For a screen that ends in a short form. Keeps that form in view when the keyboard opens. */
 const FormScrollView = ({children}: PropsWithChildren) => {
