@@ -35,7 +35,8 @@ function getUtcOffsetMs(instantMs: number, timeZone: string): number {
     .format(instantMs)
     .split(/\D+/)
     .map(Number);
-  const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
+  // Hermes on Android formats hour 0 as 24, even with `hourCycle: 'h23'`.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
   return wallClockMs - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
 }
 
