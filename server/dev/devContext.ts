@@ -58,7 +58,7 @@ export function createDevContext(options: DevContextOptions): DevContext {
       options.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
     logger: errorLogger,
     mailer: {sendMail: () => Promise.resolve()},
-    pushGateway: createLivePushGateway(db, sockets),
+    pushGateway: createLivePushGateway(sockets),
     generateSignInCode: () => DEV_SIGN_IN_CODE,
     ...options.overrides,
   };

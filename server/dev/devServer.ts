@@ -2,6 +2,7 @@ import {createServer} from 'node:http';
 import {setImmediate} from 'node:timers/promises';
 import express, {type Express, type RequestHandler} from 'express';
 import {createApp} from '../src/app.ts';
+import {commitPendingWrites} from '../src/database/transaction.ts';
 import {startListening, stopListening} from '../src/httpServer.ts';
 import {attachLiveServer} from '../src/live/liveServer.ts';
 import {createContractValidator} from '../src/middleware/contract.ts';
@@ -86,6 +87,7 @@ export async function startDevServer(
     async stop() {
       liveServer.close();
       await stopListening(httpServer, 0);
+      commitPendingWrites(context.db);
       context.db.close();
     },
   };

@@ -116,7 +116,10 @@ CREATE TABLE daily_statuses (
   since TEXT,
   minutes_today INTEGER NOT NULL,
   updated_at TEXT NOT NULL,
-  expires_at TEXT NOT NULL
+  expires_at TEXT NOT NULL,
+  -- These two give the status of a later date without reading visits.
+  time_zone TEXT NOT NULL,
+  has_later_visit INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE follows (
@@ -127,7 +130,8 @@ CREATE TABLE follows (
   PRIMARY KEY (follower_id, followee_id),
   CHECK (follower_id <> followee_id)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX follows_by_followee ON follows (followee_id);
+-- Covers notify, so an arrival reads its followers' settings from adjacent entries.
+CREATE INDEX follows_by_followee ON follows (followee_id, follower_id, notify);
 
 CREATE TABLE blocks (
   blocker_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -136,14 +140,16 @@ CREATE TABLE blocks (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
 
--- The primary key is the daily limit. visit_id is not a foreign key, because
--- the limit outlives a deleted visit.
+-- The latest notification of each pair; its local_date is the daily limit. An
+-- arrival updates adjacent rows, whereas inserts would write one page of the
+-- recipient index per friend. visit_id is not a foreign key, because the limit
+-- outlives a deleted visit.
 CREATE TABLE notifications (
   sender_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
-  local_date TEXT NOT NULL,
   recipient_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+  local_date TEXT NOT NULL,
   visit_id TEXT NOT NULL,
-  PRIMARY KEY (sender_id, local_date, recipient_id)
+  PRIMARY KEY (sender_id, recipient_id)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX notifications_by_recipient ON notifications (recipient_id);
 

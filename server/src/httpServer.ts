@@ -2,13 +2,16 @@ import {once} from 'node:events';
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
+// After a restart every client reconnects at once, which overflows the default of 511.
+const LISTEN_BACKLOG = 10_000;
+
 /** Returns the bound port, which differs from `port` when that is 0. */
 export async function startListening(
   server: Server,
   port: number,
   host: string,
 ): Promise<number> {
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host, LISTEN_BACKLOG), 'listening');
   return (server.address() as AddressInfo).port;
 }
 

@@ -9,6 +9,7 @@ export const OPERATIONAL_LIMITS = {
   visitsPerPage: 2000,
   diaryEntriesPerPage: 1000,
   passkeysPerUser: 10,
+  usersPerCleanupBatch: 500,
 
   attemptsPerCode: 5,
   codesPerEmailPerHour: 10,

@@ -5,6 +5,7 @@ import {systemClock} from './clock.ts';
 import type {Config} from './config.ts';
 import type {Context} from './context.ts';
 import {Database} from './database/Database.ts';
+import {commitPendingWrites} from './database/transaction.ts';
 import {startListening, stopListening} from './httpServer.ts';
 import {attachLiveServer} from './live/liveServer.ts';
 import {SocketRegistry} from './live/SocketRegistry.ts';
@@ -35,7 +36,7 @@ function createProductionContext(config: Config, logger: Logger): Context {
     logger,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     sockets,
-    pushGateway: createLivePushGateway(db, sockets),
+    pushGateway: createLivePushGateway(sockets),
     generateSignInCode: generateRandomCode,
   };
 }
@@ -53,8 +54,9 @@ export async function startServer(
   );
   const port = await startListening(httpServer, config.port, config.host);
   const liveServer = attachLiveServer(context, httpServer);
+  let latestCleanup = Promise.resolve();
   const cleanupTimer = setInterval(() => {
-    deleteExpiredRecords(context).catch(error =>
+    latestCleanup = deleteExpiredRecords(context).catch(error =>
       logger.error({err: error}, 'Deleting expired records failed'),
     );
   }, CLEANUP_INTERVAL_MS);
@@ -65,6 +67,8 @@ export async function startServer(
       clearInterval(cleanupTimer);
       liveServer.close();
       await stopListening(httpServer, SHUTDOWN_TIMEOUT_MS);
+      await latestCleanup;
+      commitPendingWrites(context.db);
       context.db.close();
     },
   };

@@ -4,7 +4,7 @@ import {computeHmac} from '../src/services/signInCodes.ts';
 import {
   registerAuthenticator,
   requestPasskeyOptions,
-} from './support/authenticator.ts';
+} from './support/passkeys.ts';
 import {
   putDiaryEntry,
   putGym,
@@ -27,8 +27,8 @@ const EXPIRING_TABLES = [
 ];
 
 /** Gives Ada a row in every table. */
-async function startWithFullAccount() {
-  const {server, ada, ben} = await startWithFriends();
+async function startWithFullAccount(options = {}) {
+  const {server, ada, ben} = await startWithFriends(options);
   const cleo = await server.createUser('cleo');
   await ada.put(`/blocks/${cleo.id}`);
   await cleo.put(`/blocks/${ada.id}`);
@@ -99,7 +99,8 @@ test("deletion keeps a friend's own records", async () => {
 test.each([
   [toTimestamp('20:04'), EXPIRING_TABLES],
   [toTimestamp('21:00'), ['notifications', 'sessions']],
-  [toTimestamp('20:00', '2027-03-11'), ['sessions']],
+  [toTimestamp('20:00', '2027-03-22'), ['notifications', 'sessions']],
+  [toTimestamp('20:00', '2027-03-23'), ['sessions']],
   [toTimestamp('20:00', '2027-06-06'), []],
 ])('the cleanup at %s leaves rows in %j', async (now, expected) => {
   const {server} = await startWithFullAccount();
@@ -110,4 +111,15 @@ test.each([
   expect(EXPIRING_TABLES.filter(name => countRows(server, name) > 0)).toEqual(
     expected,
   );
+});
+
+test('the cleanup deletes the notifications of every batch of users', async () => {
+  const {server} = await startWithFullAccount({
+    limits: {usersPerCleanupBatch: 1},
+  });
+  server.setTime(toTimestamp('20:00', '2027-03-23'));
+
+  await deleteExpiredRecords(server.context);
+
+  expect(countRows(server, 'notifications')).toBe(0);
 });

@@ -1,5 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {registerAuthenticator} from './support/authenticator.ts';
+import {registerAuthenticator} from './support/passkeys.ts';
 import {createClient, getOutcome} from './support/client.ts';
 import {
   createVisitInput,

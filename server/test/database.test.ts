@@ -33,6 +33,26 @@ test('a database file uses WAL with synchronous=FULL', () => {
   ]).toEqual(['wal', 2]);
 });
 
+test('runWithoutFsync writes with synchronous=NORMAL', () => {
+  const db = new Database(':memory:');
+  let level;
+
+  db.runWithoutFsync(() => {
+    level = db.connection.pragma('synchronous', {simple: true});
+  });
+
+  expect(level).toBe(1);
+});
+
+test('runWithoutFsync restores synchronous=FULL after a failed write', () => {
+  const db = new Database(':memory:');
+
+  expect(() => db.runWithoutFsync(() => db.run('INVALID'))).toThrow(
+    'syntax error',
+  );
+  expect(db.connection.pragma('synchronous', {simple: true})).toBe(2);
+});
+
 test('applies only the pending migrations', () => {
   const connection = new Sqlite(':memory:');
   applyMigrations(connection, ['CREATE TABLE first (id)']);

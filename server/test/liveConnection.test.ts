@@ -33,6 +33,20 @@ test('closes a socket that does not authenticate in time', async () => {
   expect(await live.closeCode).toBe(4408);
 });
 
+test('accepts an auth frame that is still unread when the timeout expires', async () => {
+  const {ada} = await startWithUser();
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+  onTestFinished(() => void vi.useRealTimers());
+  const live = await openSocket(ada.url);
+  // Leaves the event loop's poll phase, in which no real timer runs.
+  await new Promise(resolve => setImmediate(resolve));
+
+  live.sendMessage({type: 'auth', token: ada.token});
+  vi.advanceTimersByTime(5000);
+
+  expect(await live.takeMessageTypes()).toEqual(['snapshot']);
+});
+
 test("signing out closes only that session's sockets", async () => {
   const {server, ada} = await startWithUser();
   const live = await connectLive(ada);

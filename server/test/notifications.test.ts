@@ -72,6 +72,26 @@ test("an arrival on the sender's next date sends a push with a new id", async ()
   expect(new Set(sends.map(send => send.payload.id)).size).toBe(2);
 });
 
+test('an arrival dated before the last notified date sends no push', async () => {
+  const {server, ben, sends} = await startAfterArrival();
+  server.setTime(toTimestamp('00:15', '2027-03-09'));
+  await putVisit(ben, '00:10', null, {id: RECORD_ID, localDate: '2027-03-09'});
+  await ben.delete(`/visits/${RECORD_ID}`);
+
+  await putVisit(ben, '23:50', null).expect(200);
+
+  expect(sends).toHaveLength(2);
+});
+
+test("only the latest date's notification is listed", async () => {
+  const {server, ada, ben, sends} = await startAfterArrival();
+  server.setTime(toTimestamp('00:15', '2027-03-09'));
+
+  await putVisit(ben, '00:10', null, {localDate: '2027-03-09'});
+
+  expect(await ada.getItems('/notifications')).toEqual([sends[1].payload]);
+});
+
 test.each([
   ['18:00', '19:00'],
   ['13:00', null],
@@ -176,4 +196,14 @@ test('the production gateway skips a session whose push token was deleted', asyn
   await putVisit(ben, '19:57', null);
 
   expect(await live.takeMessageTypes()).toEqual(['status']);
+});
+
+test('the production gateway reaches a session that subscribed before it connected', async () => {
+  const {ada, ben} = await startWithFriends();
+  await putPushToken(ada);
+  const live = await connectLive(ada);
+
+  await putVisit(ben, '19:57', null);
+
+  expect(await live.takeMessageTypes()).toEqual(['status', 'notification']);
 });

@@ -1,9 +1,9 @@
 import {expect, test} from 'vitest';
+import {createAuthenticator} from './support/authenticator.ts';
 import {
-  createAuthenticator,
   registerAuthenticator,
   requestPasskeyOptions,
-} from './support/authenticator.ts';
+} from './support/passkeys.ts';
 import {createClient, getOutcome} from './support/client.ts';
 import {repeatRequest, toTimestamp} from './support/fixtures.ts';
 import {startWithStrangers, startWithUser} from './support/testServer.ts';

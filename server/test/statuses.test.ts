@@ -51,6 +51,28 @@ test('a friend stays at the gym across midnight', async () => {
   ]);
 });
 
+test('a visit that a fast clock dated tomorrow counts once that date begins', async () => {
+  const {server, ada, ben} = await startWithFriends();
+  await putVisit(ben, '00:05', '00:50', {localDate: '2027-03-09'});
+
+  server.setTime(toTimestamp('08:00', '2027-03-09'));
+
+  expect(await ada.getItems('/friends/status')).toMatchObject([
+    {state: 'visited', localDate: '2027-03-09', minutesToday: 45},
+  ]);
+});
+
+test("an expired status moves to the date of its owner's time zone", async () => {
+  const {server, ada, ben} = await startWithFriends();
+  await ben.put('/status', {timeZone: 'America/New_York'});
+
+  server.setTime('2027-03-11T03:00:00.000Z');
+
+  expect(await ada.getItems('/friends/status')).toMatchObject([
+    {localDate: '2027-03-10', expiresAt: '2027-03-11T05:00:00.000Z'},
+  ]);
+});
+
 test('a status expires at midnight in the zone that its owner last reported', async () => {
   const {ada, ben} = await startWithFriends();
   await ben.put('/status', {timeZone: 'America/New_York'});

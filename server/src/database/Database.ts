@@ -5,6 +5,7 @@ import {applyMigrations} from './migrations.ts';
 export class Database {
   readonly connection: Sqlite.Database;
   readonly #statements = new Map<string, Sqlite.Statement>();
+  readonly #transaction: Sqlite.Transaction<(write: () => unknown) => unknown>;
 
   constructor(path: string) {
     this.connection = new Sqlite(path);
@@ -13,6 +14,7 @@ export class Database {
     this.connection.pragma('synchronous = FULL');
     this.connection.pragma('foreign_keys = ON');
     applyMigrations(this.connection);
+    this.#transaction = this.connection.transaction(write => write());
   }
 
   getRow<Row>(sql: string, ...parameters: unknown[]): Row | undefined {
@@ -40,6 +42,21 @@ export class Database {
 
   run(sql: string, ...parameters: unknown[]): Sqlite.RunResult {
     return this.#getStatement(sql).run(...parameters);
+  }
+
+  /** Runs `write` in a transaction, or in a savepoint if one is open. Services use `runTransaction`. */
+  runAtomically<Result>(write: () => Result): Result {
+    return this.#transaction.immediate(write) as Result;
+  }
+
+  /** A power failure can undo `write` until the next commit, but cannot corrupt the file. */
+  runWithoutFsync(write: () => void): void {
+    this.connection.exec('PRAGMA synchronous = NORMAL');
+    try {
+      write();
+    } finally {
+      this.connection.exec('PRAGMA synchronous = FULL');
+    }
   }
 
   close(): void {

@@ -1,7 +1,8 @@
+import type {Writable} from 'node:stream';
 import * as v from 'valibot';
 import type {RawData, WebSocket} from 'ws';
 import type {Context} from '../context.ts';
-import type {StoredSession} from '../repositories/sessions.ts';
+import {hasPushToken, type StoredSession} from '../repositories/sessions.ts';
 import type {LiveClientMessage} from '../schema.generated.ts';
 import {hashToken, resumeSession} from '../services/sessions.ts';
 import {listFriendStatuses} from '../services/statuses.ts';
@@ -28,12 +29,14 @@ export class LiveConnection {
   constructor(
     context: Context,
     readonly socket: WebSocket,
+    readonly stream: Writable,
     onAuthenticated: () => void,
   ) {
     this.#context = context;
     this.#onAuthenticated = onAuthenticated;
     this.#authTimer = setTimeout(
-      () => socket.close(CloseCode.AUTH_TIMEOUT, 'Authentication timed out'),
+      // A busy event loop runs timers before it reads the frames that arrived in time.
+      () => setImmediate(() => this.#closeIfUnauthenticated()),
       context.limits.socketAuthTimeoutMs,
     );
     socket.on('message', data => this.#handleFrame(data));
@@ -58,6 +61,12 @@ export class LiveConnection {
     this.#isAwaitingPong = true;
     this.#frameCount = 0;
     this.socket.ping();
+  }
+
+  #closeIfUnauthenticated(): void {
+    if (!this.#session) {
+      this.socket.close(CloseCode.AUTH_TIMEOUT, 'Authentication timed out');
+    }
   }
 
   #countFrame(): void {
@@ -102,14 +111,22 @@ export class LiveConnection {
     }
     clearTimeout(this.#authTimer);
     this.#onAuthenticated();
-    const items = listFriendStatuses(this.#context, this.#session.userId);
-    this.#context.sockets.addSocket(this.#session, this.socket);
-    this.#context.sockets.sendToSocket(this.socket, {type: 'snapshot', items});
+    const {db, sockets} = this.#context;
+    const {userId, tokenHash} = this.#session;
+    const items = listFriendStatuses(this.#context, userId);
+    const isSubscribed = hasPushToken(db, tokenHash);
+    sockets.addSocket(userId, {
+      socket: this.socket,
+      stream: this.stream,
+      tokenHash,
+      isSubscribed,
+    });
+    sockets.sendToSocket(this, {type: 'snapshot', items});
   }
 
   #handlePing({tokenHash}: StoredSession): void {
     if (this.#resumeSessionOrClose(tokenHash)) {
-      this.#context.sockets.sendToSocket(this.socket, {type: 'pong'});
+      this.#context.sockets.sendToSocket(this, {type: 'pong'});
     }
   }
 

@@ -1,12 +1,21 @@
+import type {Writable} from 'node:stream';
 import type {WebSocket} from 'ws';
 import type {OperationalLimits} from '../operationalLimits.ts';
 import type {StoredSession} from '../repositories/sessions.ts';
 import type {LiveServerMessage} from '../schema.generated.ts';
 import {CloseCode} from './closeCodes.ts';
+import {coalesceWrites} from './writeCoalescing.ts';
 
-interface Entry {
+interface Transport {
   socket: WebSocket;
+  /** The TCP connection to which `socket` writes. */
+  stream: Writable;
+}
+
+interface Entry extends Transport {
   tokenHash: string;
+  /** Whether the session has a push token. Holding it here saves an arrival one query per friend. */
+  isSubscribed: boolean;
 }
 
 /** The authenticated /live sockets, by user. */
@@ -19,8 +28,8 @@ export class SocketRegistry {
   }
 
   /** At the user's limit, closes their oldest socket, which is the likeliest to be dead. */
-  addSocket({userId, tokenHash}: StoredSession, socket: WebSocket): void {
-    const entries = [...this.#getEntries(userId), {socket, tokenHash}];
+  addSocket(userId: string, entry: Entry): void {
+    const entries = [...this.#getEntries(userId), entry];
     if (entries.length > this.#limits.socketsPerUser) {
       entries
         .shift()
@@ -40,25 +49,33 @@ export class SocketRegistry {
     }
   }
 
+  setSubscribed(session: StoredSession, isSubscribed: boolean): void {
+    for (const entry of this.#getSessionEntries(session)) {
+      entry.isSubscribed = isSubscribed;
+    }
+  }
+
   hasUser(userId: string): boolean {
     return this.#entriesByUserId.has(userId);
   }
 
-  sendToSocket(socket: WebSocket, message: LiveServerMessage): void {
-    this.#sendFrame(socket, JSON.stringify(message));
+  sendToSocket(transport: Transport, message: LiveServerMessage): void {
+    this.#sendFrame(transport, JSON.stringify(message));
   }
 
-  sendToSession(session: StoredSession, message: LiveServerMessage): void {
-    for (const {socket} of this.#getSessionEntries(session)) {
-      this.sendToSocket(socket, message);
+  sendToSubscribedSessions(userId: string, message: LiveServerMessage): void {
+    for (const entry of this.#getEntries(userId)) {
+      if (entry.isSubscribed) {
+        this.sendToSocket(entry, message);
+      }
     }
   }
 
   sendToUsers(userIds: string[], message: LiveServerMessage): void {
     const frame = JSON.stringify(message);
     for (const userId of userIds) {
-      for (const {socket} of this.#getEntries(userId)) {
-        this.#sendFrame(socket, frame);
+      for (const entry of this.#getEntries(userId)) {
+        this.#sendFrame(entry, frame);
       }
     }
   }
@@ -87,11 +104,12 @@ export class SocketRegistry {
     );
   }
 
-  #sendFrame(socket: WebSocket, frame: string): void {
+  #sendFrame({socket, stream}: Transport, frame: string): void {
     // A client that has stopped reading would not receive a close frame either.
     if (socket.bufferedAmount > this.#limits.bufferedBytesPerSocket) {
       socket.terminate();
     } else {
+      coalesceWrites(stream);
       socket.send(frame);
     }
   }

@@ -31,9 +31,12 @@ export function attachLiveServer(
   server.on('error', error =>
     context.logger.error({err: error}, 'HTTP server error'),
   );
-  server.on('connection', socket => {
-    const connection: LiveConnection = new LiveConnection(context, socket, () =>
-      unauthenticated.delete(connection),
+  server.on('connection', (socket, request) => {
+    const connection: LiveConnection = new LiveConnection(
+      context,
+      socket,
+      request.socket,
+      () => unauthenticated.delete(connection),
     );
     connections.add(connection);
     unauthenticated.add(connection);

@@ -8,13 +8,14 @@ export interface NotificationRow {
   since: string;
 }
 
-/** Returns the recipients who had no notification from this sender on the visit's `localDate`. */
-export function insertNotifications(db: Database, visit: Visit): string[] {
+/** Returns the recipients who had no notification from this sender on or after the visit's `localDate`. */
+export function upsertNotifications(db: Database, visit: Visit): string[] {
   return db.getValues(
     `INSERT INTO notifications (sender_id, local_date, recipient_id, visit_id)
      SELECT owner_id, :localDate, viewer_id, :id FROM status_visibility
      WHERE owner_id = :userId AND should_notify
-     ON CONFLICT DO NOTHING
+     ON CONFLICT DO UPDATE SET local_date = :localDate, visit_id = :id
+       WHERE local_date < :localDate
      RETURNING recipient_id`,
     visit,
   );
@@ -40,7 +41,13 @@ export function selectOpenVisitNotifications(
 
 export function deleteNotificationsBefore(
   db: Database,
+  senderIds: string[],
   localDate: string,
 ): void {
-  db.run('DELETE FROM notifications WHERE local_date < ?', localDate);
+  db.run(
+    `DELETE FROM notifications
+     WHERE sender_id IN (SELECT value FROM json_each(?)) AND local_date < ?`,
+    JSON.stringify(senderIds),
+    localDate,
+  );
 }

@@ -21,14 +21,10 @@ export function selectUnexpiredSession(
   );
 }
 
-export function selectSubscribedSessions(
-  db: Database,
-  userId: string,
-): StoredSession[] {
-  return db.getRows(
-    `SELECT ${COLUMNS} FROM sessions
-     WHERE user_id = ? AND push_token IS NOT NULL`,
-    userId,
+export function hasPushToken(db: Database, tokenHash: string): boolean {
+  return db.hasRow(
+    'SELECT 1 FROM sessions WHERE token_hash = ? AND push_token IS NOT NULL',
+    tokenHash,
   );
 }
 

@@ -37,6 +37,18 @@ export function selectUserIdByHandle(
   return db.getValue('SELECT id FROM users WHERE handle = ?', handle);
 }
 
+export function selectUserIdsAfter(
+  db: Database,
+  afterId: string,
+  limit: number,
+): string[] {
+  return db.getValues(
+    'SELECT id FROM users WHERE id > ? ORDER BY id LIMIT ?',
+    afterId,
+    limit,
+  );
+}
+
 export function selectProfile(db: Database, id: string): Profile | undefined {
   return db.getRow(`SELECT ${PROFILE_COLUMNS} FROM profiles WHERE id = ?`, id);
 }

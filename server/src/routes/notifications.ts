@@ -1,8 +1,7 @@
 import {Router} from 'express';
 import type {Context} from '../context.ts';
 import {getSession, getUserId} from '../middleware/authentication.ts';
-import {updatePushToken} from '../repositories/sessions.ts';
-import {listNotifications} from '../services/notifications.ts';
+import {listNotifications, setPushToken} from '../services/notifications.ts';
 
 export function createNotificationRouter(context: Context): Router {
   return Router()
@@ -11,11 +10,11 @@ export function createNotificationRouter(context: Context): Router {
     })
     .put('/push-token', (request, response) => {
       const {pushToken} = request.body;
-      updatePushToken(context.db, getSession(request).tokenHash, pushToken);
+      setPushToken(context, getSession(request), pushToken);
       response.json({pushToken});
     })
     .delete('/push-token', (request, response) => {
-      updatePushToken(context.db, getSession(request).tokenHash, null);
+      setPushToken(context, getSession(request), null);
       response.sendStatus(204);
     });
 }

@@ -1,7 +1,7 @@
 import type {Context} from '../context.ts';
 import type {Database} from '../database/Database.ts';
 import {selectFriendStatus, selectViewerIds} from '../repositories/statuses.ts';
-import {advanceStoredStatus} from './statuses.ts';
+import {createStatusAdvancer} from './statuses.ts';
 
 // The publish functions run after the commit. They read the status and its
 // viewers again, so concurrent writes cannot send a stale or hidden status.
@@ -26,7 +26,7 @@ function sendStatus(
 ): void {
   const storedStatus = selectFriendStatus(context.db, ownerId);
   if (storedStatus) {
-    const status = advanceStoredStatus(context, storedStatus);
+    const status = createStatusAdvancer(context)(storedStatus);
     context.sockets.sendToUsers(viewerIds, {type: 'status', status});
   }
 }

@@ -4,34 +4,53 @@ import {deleteNotificationsBefore} from '../repositories/notifications.ts';
 import {deleteExpiredChallenges} from '../repositories/passkeys.ts';
 import {deleteExpiredSessions} from '../repositories/sessions.ts';
 import {deleteExpiredSignInRecords} from '../repositories/signInCodes.ts';
+import {selectUserIdsAfter} from '../repositories/users.ts';
 import {addLocalDays, getLocalDate} from '../rules/localTime.ts';
 import type {Health} from '../schema.generated.ts';
 
-// No open visit can have an older `localDate`, so the daily limit stays enforced.
-const NOTIFICATION_RETENTION_DAYS = 2;
+// The daily limit needs 2 days. The rest lets a sender's next arrival update
+// these rows, which costs much less than inserting them again.
+const NOTIFICATION_RETENTION_DAYS = 14;
 
 export function checkHealth({db}: Context): Health {
   db.getRow('SELECT 1 FROM users LIMIT 1');
   return {status: 'ok'};
 }
 
-export async function deleteExpiredRecords({
+/** Works in batches, because one scan of the whole table would block every request. */
+async function deleteExpiredNotifications({
   db,
   clock,
-  sockets,
+  limits,
 }: Context): Promise<void> {
-  const now = clock.now();
   const oldestRetainedDate = addLocalDays(
-    getLocalDate(now, 'UTC'),
+    getLocalDate(clock.now(), 'UTC'),
     -NOTIFICATION_RETENTION_DAYS,
   );
+  let lastUserId: string | undefined = '';
+  while (lastUserId !== undefined) {
+    const userIds = selectUserIdsAfter(
+      db,
+      lastUserId,
+      limits.usersPerCleanupBatch,
+    );
+    await runTransaction(db, () =>
+      deleteNotificationsBefore(db, userIds, oldestRetainedDate),
+    );
+    lastUserId = userIds.at(-1);
+  }
+}
+
+export async function deleteExpiredRecords(context: Context): Promise<void> {
+  const {db, clock, sockets} = context;
+  const now = clock.now();
   const expiredSessions = await runTransaction(db, () => {
     deleteExpiredSignInRecords(db, now);
     deleteExpiredChallenges(db, now);
-    deleteNotificationsBefore(db, oldestRetainedDate);
     return deleteExpiredSessions(db, now);
   });
   for (const session of expiredSessions) {
     sockets.revokeSession(session);
   }
+  await deleteExpiredNotifications(context);
 }

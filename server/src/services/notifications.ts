@@ -3,6 +3,7 @@ import {
   selectOpenVisitNotifications,
   type NotificationRow,
 } from '../repositories/notifications.ts';
+import {updatePushToken, type StoredSession} from '../repositories/sessions.ts';
 import {selectProfile} from '../repositories/users.ts';
 import {getCapDeadline} from '../rules/visit.ts';
 import type {ArrivalNotification, Visit} from '../schema.generated.ts';
@@ -62,4 +63,14 @@ export function listNotifications(
   return selectOpenVisitNotifications(db, userId)
     .filter(({since}) => clock.now() < getCapDeadline(since))
     .map(toNotification);
+}
+
+/** A null `pushToken` unsubscribes the session. */
+export function setPushToken(
+  {db, sockets}: Context,
+  session: StoredSession,
+  pushToken: string | null,
+): void {
+  updatePushToken(db, session.tokenHash, pushToken);
+  sockets.setSubscribed(session, pushToken !== null);
 }

@@ -40,7 +40,8 @@ export function resumeSession(
   }
   const expiresAt = addMilliseconds(now, IDLE_TIMEOUT_MS);
   if (expiresAt.getTime() - Date.parse(session.expiresAt) >= MIN_EXTENSION_MS) {
-    updateSessionExpiry(db, tokenHash, expiresAt);
+    // The next request repeats a lost extension, so it is not worth an fsync.
+    db.runWithoutFsync(() => updateSessionExpiry(db, tokenHash, expiresAt));
   }
   return session;
 }

@@ -1,13 +1,18 @@
 import {addMilliseconds} from '../clock.ts';
 import type {Context} from '../context.ts';
 import type {Database} from '../database/Database.ts';
-import {selectVisibleStatuses, upsertStatus} from '../repositories/statuses.ts';
+import {
+  selectVisibleStatuses,
+  upsertStatus,
+  type StoredStatus,
+} from '../repositories/statuses.ts';
 import {selectTimeZone} from '../repositories/users.ts';
 import {selectVisitsByStart} from '../repositories/visits.ts';
 import {
   advanceStatus,
   compareFriendStatuses,
   deriveDailyStatus,
+  type StatusFields,
 } from '../rules/dailyStatus.ts';
 import {DAY_MS} from '../rules/durations.ts';
 import type {DailyStatus, FriendStatus} from '../schema.generated.ts';
@@ -32,21 +37,38 @@ export function getStatus({db, clock}: Context, userId: string): DailyStatus {
 
 /** Rewrites the row that friends read. Belongs in each transaction that changes a visit or time zone. */
 export function refreshStoredStatus(context: Context, userId: string): void {
-  upsertStatus(context.db, getStatus(context, userId));
+  const {db} = context;
+  upsertStatus(db, getStatus(context, userId), getTimeZone(db, userId));
 }
 
-export function advanceStoredStatus(
+/** Returns a function that advances a stored status to the current time. */
+export function createStatusAdvancer(
   context: Context,
-  storedStatus: FriendStatus,
-): FriendStatus {
+): (storedStatus: StoredStatus) => FriendStatus {
   const now = context.clock.now();
-  const status = advanceStatus(storedStatus, now);
-  const isPastDate =
-    status.state !== 'atGym' && Date.parse(status.expiresAt) <= now.getTime();
-  // The next date's `localDate` and `expiresAt` depend on the owner's time zone.
-  return isPastDate
-    ? {...status, ...getStatus(context, status.userId)}
-    : status;
+  // Friends tend to share a time zone, and each derivation makes several Intl calls.
+  const emptyStatusesByTimeZone = new Map<string, StatusFields>();
+
+  function getEmptyStatus(timeZone: string): StatusFields {
+    const status =
+      emptyStatusesByTimeZone.get(timeZone) ??
+      deriveDailyStatus([], timeZone, now);
+    emptyStatusesByTimeZone.set(timeZone, status);
+    return status;
+  }
+
+  return ({timeZone, hasLaterVisit, ...storedStatus}) => {
+    const status = advanceStatus(storedStatus, now);
+    const isPastDate =
+      status.state !== 'atGym' && Date.parse(status.expiresAt) <= now.getTime();
+    if (!isPastDate) {
+      return status;
+    }
+    const currentStatus = hasLaterVisit
+      ? getStatus(context, status.userId)
+      : getEmptyStatus(timeZone);
+    return {...status, ...currentStatus};
+  };
 }
 
 export function listFriendStatuses(
@@ -54,6 +76,6 @@ export function listFriendStatuses(
   viewerId: string,
 ): FriendStatus[] {
   return selectVisibleStatuses(context.db, viewerId)
-    .map(status => advanceStoredStatus(context, status))
+    .map(createStatusAdvancer(context))
     .sort(compareFriendStatuses);
 }

@@ -1,7 +1,7 @@
 import {normalizeTimestamp} from '../clock.ts';
 import type {Context} from '../context.ts';
 import type {Database} from '../database/Database.ts';
-import {insertNotifications} from '../repositories/notifications.ts';
+import {upsertNotifications} from '../repositories/notifications.ts';
 import {selectOwnerId} from '../repositories/ownedRecords.ts';
 import {selectTimeZone, updateTimeZone} from '../repositories/users.ts';
 import {
@@ -68,7 +68,7 @@ function writeVisit(context: Context, row: VisitRow): VisitWriteResult {
   refreshStoredStatus(context, userId);
 
   const isArrival = visit.state === 'open' && storedVisit?.state !== 'open';
-  const recipientIds = isArrival ? insertNotifications(db, visit) : [];
+  const recipientIds = isArrival ? upsertNotifications(db, visit) : [];
   return {visit, isChanged: true, recipientIds};
 }
 

@@ -1,6 +1,9 @@
 import {createHash, generateKeyPairSync, randomBytes, sign} from 'node:crypto';
 import {isoCBOR} from '@simplewebauthn/server/helpers';
-import type {Client} from './client.ts';
+
+interface CeremonyOptions {
+  challenge: string;
+}
 
 const ORIGIN = 'http://localhost:5173';
 
@@ -30,7 +33,7 @@ export function createAuthenticator() {
   const credentialId = randomBytes(16);
 
   function encodeCredential(): Buffer {
-    const {x, y} = publicKey.export({format: 'jwk'});
+    const {x = '', y = ''} = publicKey.export({format: 'jwk'});
     // COSE labels: 1 key type, 3 algorithm, -1 curve, -2 and -3 coordinates.
     const coseKey = new Map<number, number | Uint8Array>([
       [1, 2],
@@ -63,7 +66,7 @@ export function createAuthenticator() {
   }
 
   return {
-    createAttestation({challenge}, {origin = ORIGIN} = {}) {
+    createAttestation({challenge}: CeremonyOptions, {origin = ORIGIN} = {}) {
       const authData = Buffer.concat([
         encodeAuthenticatorData(USER_PRESENT | USER_VERIFIED | HAS_CREDENTIAL),
         encodeCredential(),
@@ -79,7 +82,7 @@ export function createAuthenticator() {
     },
 
     createAssertion(
-      {challenge},
+      {challenge}: CeremonyOptions,
       {origin = ORIGIN, isUserVerified = true} = {},
     ) {
       const clientDataJSON = Buffer.from(
@@ -96,26 +99,4 @@ export function createAuthenticator() {
       return toCredentialJson({clientDataJSON, authenticatorData, signature});
     },
   };
-}
-
-export async function requestPasskeyOptions(
-  client: Client,
-  ceremony: 'registration' | 'authentication',
-) {
-  const response = await client
-    .post(`/auth/passkey/${ceremony}-options`)
-    .expect(200);
-  return response.body;
-}
-
-export async function registerAuthenticator(user: Client) {
-  const authenticator = createAuthenticator();
-  const options = await requestPasskeyOptions(user, 'registration');
-  await user
-    .post(
-      '/auth/passkey/registration',
-      authenticator.createAttestation(options),
-    )
-    .expect(200);
-  return authenticator;
 }

@@ -2,7 +2,15 @@ import {readFileSync} from 'node:fs';
 import {parse} from 'yaml';
 import {OPENAPI_PATH} from '../../src/middleware/contract.ts';
 
-const document = parse(readFileSync(OPENAPI_PATH, 'utf8'));
+interface OpenApiDocument {
+  paths: Record<
+    string,
+    Record<string, {operationId: string; security?: object[]}>
+  >;
+  components: {schemas: Record<string, object>};
+}
+
+const document: OpenApiDocument = parse(readFileSync(OPENAPI_PATH, 'utf8'));
 
 export const SCHEMAS = document.components.schemas;
 

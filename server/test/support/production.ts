@@ -1,14 +1,12 @@
-import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {text} from 'node:stream/consumers';
 import {pino} from 'pino';
-import {SMTPServer} from 'smtp-server';
 import {onTestFinished} from 'vitest';
 import {parseConfig} from '../../src/config.ts';
 import {startServer} from '../../src/server.ts';
 import {createClient, type Client} from './client.ts';
+import {startSmtpServer} from './smtpServer.ts';
 
 export const REQUIRED_ENVIRONMENT = {
   DATABASE_PATH: ':memory:',
@@ -26,29 +24,15 @@ export function createTemporaryPath(fileName: string): string {
 
 /** Starts a loopback SMTP server, and returns it with an environment that uses it and a new database file. */
 export async function createDeployment(smtpOptions = {}) {
-  const inbox: string[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, _session, callback) {
-      inbox.push(await text(stream));
-      callback();
-    },
-    ...smtpOptions,
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise(resolve => smtp.close(resolve)));
+  const {url, inbox, getLastCode, stop} = await startSmtpServer(smtpOptions);
+  onTestFinished(stop);
 
   const environment = {
     ...REQUIRED_ENVIRONMENT,
     PORT: '0',
     DATABASE_PATH: createTemporaryPath('data.sqlite'),
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL: url,
   };
-
-  function getLastCode(): string {
-    return inbox.at(-1).match(/code is (\d{6})\./)[1];
-  }
 
   async function signIn(server: Client, email: string) {
     await server.post('/auth/code', {email}).expect(204);
