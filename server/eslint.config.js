@@ -19,7 +19,7 @@ function restrictImports(files, ...patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['dist', '**/*.generated.ts']),
+  globalIgnores(['**/dist', '**/*.generated.ts']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
