@@ -11,7 +11,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   timeout: 90000,
   expect: {timeout: 10000},
   reporter: 'list',

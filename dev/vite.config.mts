@@ -17,7 +17,10 @@ const extensions = [
 export default defineConfig({
   root: import.meta.dirname,
   plugins: [react()],
-  define: {__DEV__: 'true', global: 'globalThis'},
+  define: {
+    __DEV__: String(process.env.NODE_ENV !== 'production'),
+    global: 'globalThis',
+  },
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions,

@@ -1,18 +1,10 @@
-import {DEV_SIGN_IN_CODE, sendJsonRequest} from '../dev/devServerClient';
+import {sendJsonRequest} from '../dev/devServerClient';
 import {HOME_POSITION} from '../dev/fakes/positions';
 import {getDistanceM} from '../src/domain/distance';
 import {expect, test} from './support/fixtures';
+import {signUp} from './support/signIn';
 
 const EMAIL = 'nora@example.com';
-
-async function signUp({page, pressButton}) {
-  await page.getByRole('textbox', {name: 'E-mail'}).fill(EMAIL);
-  await pressButton('Send me a code');
-  await page.getByLabel('6-digit code').fill(DEV_SIGN_IN_CODE);
-  await page.getByLabel('Display name').fill('Nora Vik');
-  await page.getByLabel('Handle').fill('nora');
-  await pressButton('Continue');
-}
 
 /** Drags from the center of `locator` by `offsetX` pixels. */
 async function dragElement(locator, offsetX) {
@@ -37,7 +29,7 @@ test('a new user signs up, sets a gym, allows the permissions and reaches Today'
   openPhone,
 }) => {
   const phone = await openPhone();
-  await signUp(phone);
+  await signUp(phone, EMAIL);
 
   await phone.pressButton('Use my location');
   await dragElement(phone.page.getByLabel('Gym location'), 100);
@@ -58,7 +50,7 @@ test('a new user signs up, sets a gym, allows the permissions and reaches Today'
 
 test('onboarding resumes at its step after a restart', async ({openPhone}) => {
   const phone = await openPhone();
-  await signUp(phone);
+  await signUp(phone, EMAIL);
   await expect(phone.getText('Where do you train?')).toBeVisible();
 
   await phone.restartApp();

@@ -17,7 +17,9 @@ test('Today through a visit', async ({openPhone, advanceClock}) => {
   await reviewScreen(phone, 'today-too-short');
 
   await phone.enterGym();
-  await advanceClock(31.2);
+  await advanceClock(31);
+  await expect(phone.getText('Weekly goal reached!')).toBeVisible();
+  await advanceClock(0.2);
   await reviewScreen(phone, 'today-at-gym');
 
   await advanceClock(27);

@@ -6,7 +6,7 @@ import {startTestHost} from '../../test/support/testHost';
 /** Builds and serves the preview and starts the test host, each on a free port. */
 export default async function setUpBrowserTests() {
   // React's development build keeps its warnings, which fail the tests.
-  process.env.NODE_ENV = 'development';
+  process.env.NODE_ENV ??= 'development';
   const {build, preview} = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'gym-check-friend-'));
   const config = {

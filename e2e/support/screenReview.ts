@@ -36,7 +36,7 @@ async function saveScreenshots(page, name) {
 }
 
 /** Resolves once fonts have loaded and the page has not changed for several frames. */
-function waitForStableFrame(page) {
+export function waitForStableFrame(page) {
   return page.evaluate(async () => {
     await document.fonts.ready;
     let unchangedFrameCount = 0;

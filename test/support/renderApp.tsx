@@ -8,6 +8,9 @@ import App from '../../src/App';
 
 configure({asyncUtilTimeout: 10000});
 
+// React captures a stack trace for each element, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 10;
+
 // Answers from the real server arrive outside `act`, and tests wait for their effect.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
