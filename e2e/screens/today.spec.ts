@@ -77,3 +77,17 @@ test('Today while friends load and when they fail to', async ({
   await phone.setOnline(false);
   await reviewScreen(phone, 'today-load-error');
 });
+
+test('the recovery screen after a failed read of storage', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({email: DEMO_EMAIL});
+  await phone.page.addInitScript(() => {
+    window.sessionStorage.setItem('storage/manifest', '{');
+    // The preview prints the crash report, which is expected here.
+    console.error = () => {};
+  });
+  await phone.restartApp();
+  await expect(phone.getText('We couldn’t open your data')).toBeVisible();
+  await reviewScreen(phone, 'recovery');
+});

@@ -10,12 +10,16 @@ const DEVICES = [
   {width: 390, height: 844, insets: {top: 47, bottom: 34}},
 ];
 
-async function listSeriousViolations(page) {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
+async function listSeriousViolations(page, colorScheme) {
+  const axe = new AxeBuilder({page}).setLegacyMode();
+  if (colorScheme === 'dark') {
+    // The themes differ in color only.
+    axe.withRules('color-contrast');
+  } else {
     // Keyboard focus is a browser concern: a phone scrolls by touch and hides inactive tabs natively.
-    .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
-    .analyze();
+    axe.disableRules(['scrollable-region-focusable', 'aria-hidden-focus']);
+  }
+  const {violations} = await axe.analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
@@ -62,7 +66,7 @@ export async function reviewScreen({page}, name) {
     } else {
       await waitForStableFrame(page);
       expect(
-        await listSeriousViolations(page),
+        await listSeriousViolations(page, colorScheme),
         `${name}, ${colorScheme}`,
       ).toEqual([]);
     }

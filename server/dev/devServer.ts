@@ -63,6 +63,8 @@ export async function startDevServer(
 
   let app = await createDevApp(context);
   const httpServer = createServer(
+    // A busy test process could reuse a connection just as it times out.
+    {keepAliveTimeout: 0},
     express()
       .use(allowAnyOrigin)
       .use('/dev', createDevRouter(context, restartApp))

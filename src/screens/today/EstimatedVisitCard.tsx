@@ -42,7 +42,7 @@ const EstimatedVisitCard = ({visit}: {visit: Visit}) => {
         />
       </View>
       <AppText color="onSurfaceVariant">
-        We didn’t see you go on {formatLocalDate(visit.localDate)}, so{' '}
+        We didn’t see you leave on {formatLocalDate(visit.localDate)}, so{' '}
         {formatVisitTimes(visit, uses24HourClock)} is our best guess.
       </AppText>
       <ButtonRow
