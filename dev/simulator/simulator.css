@@ -19,7 +19,7 @@ iframe {
   width: 390px;
   height: min(844px, 100vh - 32px);
   border: 0;
-  border-radius: 28px;
+  border-radius: 16px;
   box-shadow: 0 8px 32px #0003;
 }
 

@@ -85,7 +85,7 @@ const FriendsScreen = ({navigation, route}: TabScreenProps<'Friends'>) => {
         ref={list}
         data={follows}
         keyExtractor={follow => follow.userId}
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}

@@ -30,7 +30,7 @@ const FriendStatusList = ({header, onOpenFriends}: FriendStatusListProps) => {
       ref={list}
       data={statuses}
       keyExtractor={status => status.userId}
-      windowSize={7}
+      windowSize={5}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={header}
