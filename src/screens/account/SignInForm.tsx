@@ -52,7 +52,7 @@ const SignInForm = ({defaultEmail, onCodeSent}: SignInFormProps) => {
         control={control}
         name="email"
         label="E-mail"
-        placeholder="you@example.com"
+        placeholder="Your e-mail address"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
