@@ -52,9 +52,9 @@ test('.env.example lists exactly the settings that the app and its builds read',
 });
 
 test('Crashlytics has the native module name that the crash reporter looks up', () => {
-  const specification = readText(
+  const moduleSource = readText(
     `node_modules/@react-native-firebase/crashlytics/specs/${CRASHLYTICS_MODULE}.ts`,
   );
 
-  expect(specification).toContain(`<Spec>('${CRASHLYTICS_MODULE}')`);
+  expect(moduleSource).toContain(`<Spec>('${CRASHLYTICS_MODULE}')`);
 });
